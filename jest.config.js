@@ -1,0 +1,47 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/(dist|\\.cache)/'];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+    testEnvironment: 'node',
+    transform: { '\\.[jt]s$': '@swc/jest' },
+    // These packages are published as ES modules only.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(polylabel|tinyqueue|flatbush|flatqueue|clipper2-ts)/)',
+    ],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|firebase|@firebase|@sentry|standard-navigation))',
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['<rootDir>/**/__tests__/**/*.test.ts']),
+    {
+      ...createNodeProject('emulator', ['<rootDir>/test/{rules,emulator}/**/*.test.ts']),
+      setupFiles: ['<rootDir>/test/support/emulatorSetup.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
