@@ -37,3 +37,10 @@ export interface CellWeather extends WeatherHeader {
   tempMinC: (number | null)[];
   humidityPct: (number | null)[];
 }
+
+export interface WeatherCells {
+  /** Keyed by cell key. A cell with no data is absent. */
+  cells: Record<string, CellWeather>;
+  /** True when the refresh failed for at least one requested cell. */
+  stale: boolean;
+}

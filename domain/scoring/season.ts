@@ -1,0 +1,12 @@
+import moment from 'moment';
+
+/** `seasonMonths` are northern; south of the equator they shift by six. Sorted ascending. */
+export function getLocalSeasonMonths(seasonMonths: number[], lat: number): number[] {
+  const monthShift = lat < 0 ? 6 : 0;
+  return seasonMonths.map((month) => ((month - 1 + monthShift) % 12) + 1).sort((a, b) => a - b);
+}
+
+export function isInSeason(seasonMonths: number[], date: string, lat: number): boolean {
+  const month = moment.utc(Date.parse(date)).month() + 1;
+  return getLocalSeasonMonths(seasonMonths, lat).includes(month);
+}

@@ -1,0 +1,7 @@
+/** Days of history in a snapshot; also the largest `rainWindowDays`. */
+export const HISTORY_DAYS = 30;
+/** Days of forecast in a snapshot, including the fetch date. */
+export const FORECAST_DAYS = 7;
+export const WEATHER_TTL_MS = 60 * 60_000;
+/** Largest `cellKeys` array that getWeatherCells accepts. */
+export const MAX_CELLS_PER_CALL = 200;
