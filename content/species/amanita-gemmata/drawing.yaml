@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: patchy
+decurrent: false
+stemShape: bulbous
+stemWidth: slender
+stemLength: medium
+stemSurface: smooth
+ring: zone
+volva: rim
+clustered: false
+substrate: moss
+colors:
+  cap: '#F0DC90'
+  capCenter: '#E0B850'
+  capMarks: '#FFFDF5'
+  underside: '#F9F6EA'
+  stem: '#F8F4E6'
+  stemMarks: '#DDD5C0'

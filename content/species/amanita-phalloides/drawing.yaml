@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: fibrous
+decurrent: false
+stemShape: bulbous
+stemWidth: slender
+stemLength: medium
+stemSurface: banded
+ring: skirt
+volva: sac
+clustered: false
+substrate: leaves
+colors:
+  cap: '#C9CB8E'
+  capCenter: '#7F8640'
+  capMarks: '#646C34'
+  underside: '#FAF8EE'
+  stem: '#F5F4E2'
+  stemMarks: '#C4C896'

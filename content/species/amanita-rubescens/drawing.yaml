@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: warty
+decurrent: false
+stemShape: bulbous
+stemWidth: medium
+stemLength: medium
+stemSurface: smooth
+ring: skirt
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#CFA088'
+  capCenter: '#985A44'
+  capMarks: '#DECBBE'
+  underside: '#F8F2E8'
+  stem: '#F1E0D4'
+  stemBase: '#BF7A6A'

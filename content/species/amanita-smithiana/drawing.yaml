@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: warty
+decurrent: false
+stemShape: club
+stemWidth: medium
+stemLength: long
+stemSurface: scaly
+ring: zone
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#FAF7EE'
+  capCenter: '#EEE6D2'
+  capMarks: '#F0E6D0'
+  underside: '#F6F0E0'
+  stem: '#F9F6EC'
+  stemMarks: '#D2C7AE'

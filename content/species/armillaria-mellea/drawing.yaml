@@ -1,0 +1,19 @@
+form: gilled
+capShape: flat
+capSurface: scaly
+decurrent: false
+stemShape: tapering
+stemWidth: slender
+stemLength: long
+stemSurface: fibrous
+ring: skirt
+volva: none
+clustered: true
+substrate: wood
+colors:
+  cap: '#DDB65A'
+  capCenter: '#8E6628'
+  capMarks: '#A88036'
+  underside: '#F0E0BE'
+  stem: '#E8D4A6'
+  stemBase: '#8A6A3A'

@@ -1,0 +1,19 @@
+form: bolete
+capShape: hemispherical
+capSurface: smooth
+decurrent: false
+stemShape: barrel
+stemWidth: stout
+stemLength: medium
+stemSurface: netted
+ring: none
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#C99558'
+  capCenter: '#86491F'
+  underside: '#EBE0AC'
+  stem: '#D8C19A'
+  stemBase: '#EDE2C8'
+  stemMarks: '#FFFCF0'

@@ -1,0 +1,19 @@
+form: bolete
+capShape: hemispherical
+capSurface: cracked
+decurrent: false
+stemShape: barrel
+stemWidth: stout
+stemLength: medium
+stemSurface: netted
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#D6B482'
+  capCenter: '#B88E5A'
+  capMarks: '#B08450'
+  underside: '#E6DEA4'
+  stem: '#C8A878'
+  stemMarks: '#FAF3E0'

@@ -1,0 +1,17 @@
+form: puffball
+capShape: none
+capSurface: smooth
+decurrent: false
+stemShape: none
+stemWidth: none
+stemLength: none
+stemSurface: none
+ring: none
+volva: none
+clustered: false
+substrate: grass
+colors:
+  cap: '#F4EEDE'
+  capCenter: '#FFFEFA'
+  underside: '#E2D6BA'
+  stem: '#F4EEDE'

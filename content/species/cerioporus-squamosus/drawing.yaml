@@ -1,0 +1,19 @@
+form: bracket
+capShape: fan
+capSurface: scaly
+decurrent: true
+stemShape: tapering
+stemWidth: stout
+stemLength: short
+stemSurface: smooth
+ring: none
+volva: none
+clustered: false
+substrate: wood
+colors:
+  cap: '#E8CE98'
+  capCenter: '#C49C5C'
+  capMarks: '#744622'
+  underside: '#F3E8C6'
+  stem: '#E8D8B0'
+  stemBase: '#33261E'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: scaly
+decurrent: false
+stemShape: club
+stemWidth: slender
+stemLength: long
+stemSurface: smooth
+ring: band
+volva: none
+clustered: false
+substrate: grass
+colors:
+  cap: '#F8F3E6'
+  capCenter: '#C29E74'
+  capMarks: '#C4A27A'
+  underside: '#A3AE88'
+  stem: '#F0E8D8'
+  stemBase: '#C9B294'

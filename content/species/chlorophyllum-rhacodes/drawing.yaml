@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: shaggy
+decurrent: false
+stemShape: bulbous
+stemWidth: slender
+stemLength: medium
+stemSurface: smooth
+ring: band
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#E6D9C2'
+  capCenter: '#86623F'
+  capMarks: '#A0805E'
+  underside: '#F2EAD8'
+  stem: '#EBDFCC'
+  stemBase: '#C8A88C'

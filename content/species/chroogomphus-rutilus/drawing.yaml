@@ -1,0 +1,19 @@
+form: gilled
+capShape: umbonate
+capSurface: slimy
+decurrent: true
+stemShape: tapering
+stemWidth: medium
+stemLength: long
+stemSurface: fibrous
+ring: zone
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#B4744E'
+  capCenter: '#844636'
+  underside: '#806050'
+  stem: '#D29452'
+  stemBase: '#E0A83C'
+  stemMarks: '#8E5238'

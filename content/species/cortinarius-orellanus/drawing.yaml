@@ -1,0 +1,19 @@
+form: gilled
+capShape: umbonate
+capSurface: fibrous
+decurrent: false
+stemShape: tapering
+stemWidth: slender
+stemLength: medium
+stemSurface: fibrous
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#CC7E38'
+  capCenter: '#A2501F'
+  underside: '#BC6A2C'
+  stem: '#E2B760'
+  stemBase: '#C98A3E'
+  stemMarks: '#B06A2C'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: grooved
+decurrent: false
+stemShape: equal
+stemWidth: thin
+stemLength: medium
+stemSurface: fibrous
+ring: band
+volva: none
+clustered: true
+substrate: wood
+colors:
+  cap: '#DCA452'
+  capCenter: '#A85E22'
+  underside: '#BE8644'
+  stem: '#C4A070'
+  stemBase: '#5E4430'
+  stemMarks: '#EFE6D4'

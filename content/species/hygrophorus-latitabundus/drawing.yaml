@@ -1,0 +1,18 @@
+form: gilled
+capShape: convex
+capSurface: slimy
+decurrent: true
+stemShape: barrel
+stemWidth: medium
+stemLength: medium
+stemSurface: banded
+ring: zone
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#A39884'
+  capCenter: '#5A4E3C'
+  underside: '#F7F3E6'
+  stem: '#F3EFE2'
+  stemMarks: '#A89C80'

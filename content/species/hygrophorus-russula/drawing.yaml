@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: fibrous
+decurrent: true
+stemShape: equal
+stemWidth: stout
+stemLength: short
+stemSurface: fibrous
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#E6BCB6'
+  capCenter: '#A4485A'
+  capMarks: '#983C50'
+  underside: '#F4E4DC'
+  stem: '#F0DCD6'
+  stemMarks: '#B86472'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: smooth
+decurrent: false
+stemShape: equal
+stemWidth: thin
+stemLength: long
+stemSurface: fibrous
+ring: zone
+volva: none
+clustered: true
+substrate: wood
+colors:
+  cap: '#EEDC52'
+  capCenter: '#D88A2C'
+  underside: '#98A044'
+  stem: '#E6D850'
+  stemBase: '#B07430'
+  stemMarks: '#6E5E3C'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: conical
+capSurface: fibrous
+decurrent: false
+stemShape: equal
+stemWidth: medium
+stemLength: medium
+stemSurface: fibrous
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#EBDABC'
+  capCenter: '#D0A07A'
+  capMarks: '#BC523A'
+  underside: '#C4A888'
+  stem: '#F0E4D0'
+  stemMarks: '#C4604A'

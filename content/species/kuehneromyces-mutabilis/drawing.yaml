@@ -1,0 +1,19 @@
+form: gilled
+capShape: umbonate
+capSurface: smooth
+decurrent: false
+stemShape: equal
+stemWidth: thin
+stemLength: medium
+stemSurface: scaly
+ring: band
+volva: none
+clustered: true
+substrate: wood
+colors:
+  cap: '#B06A28'
+  capCenter: '#EBC47C'
+  underside: '#C4965C'
+  stem: '#E2C896'
+  stemBase: '#54341E'
+  stemMarks: '#54341E'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: depressed
+capSurface: zoned
+decurrent: true
+stemShape: equal
+stemWidth: medium
+stemLength: short
+stemSurface: pitted
+ring: none
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#F0AA68'
+  capCenter: '#DE8848'
+  capMarks: '#CC6424'
+  underside: '#F09430'
+  stem: '#F2B274'
+  stemMarks: '#DC7020'

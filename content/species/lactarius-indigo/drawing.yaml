@@ -1,0 +1,19 @@
+form: gilled
+capShape: depressed
+capSurface: zoned
+decurrent: true
+stemShape: equal
+stemWidth: medium
+stemLength: short
+stemSurface: pitted
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#AEBED8'
+  capCenter: '#8098C4'
+  capMarks: '#48649F'
+  underside: '#3C5CAC'
+  stem: '#9CB0D4'
+  stemMarks: '#3E5CA4'

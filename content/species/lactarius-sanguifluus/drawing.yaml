@@ -1,0 +1,19 @@
+form: gilled
+capShape: depressed
+capSurface: zoned
+decurrent: true
+stemShape: tapering
+stemWidth: medium
+stemLength: short
+stemSurface: pitted
+ring: none
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#DCAC88'
+  capCenter: '#B89470'
+  capMarks: '#A06E52'
+  underside: '#B0605A'
+  stem: '#D8A898'
+  stemMarks: '#9A4444'

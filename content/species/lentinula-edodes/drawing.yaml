@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: scaly
+decurrent: false
+stemShape: equal
+stemWidth: slender
+stemLength: short
+stemSurface: scaly
+ring: none
+volva: none
+clustered: false
+substrate: wood
+colors:
+  cap: '#A06E46'
+  capCenter: '#5E3820'
+  capMarks: '#EBDAB8'
+  underside: '#F5EDD8'
+  stem: '#E6D4B4'
+  stemMarks: '#B4926A'

@@ -1,0 +1,20 @@
+form: gilled
+capShape: convex
+capSurface: scaly
+decurrent: false
+stemShape: equal
+stemWidth: slender
+stemLength: short
+stemSurface: scaly
+ring: zone
+volva: none
+clustered: false
+substrate: grass
+colors:
+  cap: '#EFDFD0'
+  capCenter: '#70403A'
+  capMarks: '#86504A'
+  underside: '#F7F2E4'
+  stem: '#EAD2C6'
+  stemBase: '#CBA096'
+  stemMarks: '#86504A'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: umbonate
+capSurface: scaly
+decurrent: false
+stemShape: club
+stemWidth: thin
+stemLength: medium
+stemSurface: scaly
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#E6C498'
+  capCenter: '#7C3C1A'
+  capMarks: '#9C5226'
+  underside: '#F4EAD2'
+  stem: '#E4C49A'
+  stemMarks: '#9C5226'

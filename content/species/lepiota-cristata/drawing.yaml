@@ -1,0 +1,19 @@
+form: gilled
+capShape: umbonate
+capSurface: scaly
+decurrent: false
+stemShape: equal
+stemWidth: thin
+stemLength: medium
+stemSurface: smooth
+ring: band
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#F8F2E6'
+  capCenter: '#964C26'
+  capMarks: '#B46E40'
+  underside: '#F9F5EA'
+  stem: '#F2E8DA'
+  stemBase: '#D8B4A0'

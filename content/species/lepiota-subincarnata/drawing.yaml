@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: scaly
+decurrent: false
+stemShape: equal
+stemWidth: thin
+stemLength: medium
+stemSurface: banded
+ring: zone
+volva: none
+clustered: false
+substrate: grass
+colors:
+  cap: '#F2E0D2'
+  capCenter: '#B4705E'
+  capMarks: '#C48876'
+  underside: '#F8F3E6'
+  stem: '#F0DED2'
+  stemMarks: '#C89482'

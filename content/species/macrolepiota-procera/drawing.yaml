@@ -1,0 +1,19 @@
+form: gilled
+capShape: umbonate
+capSurface: scaly
+decurrent: false
+stemShape: bulbous
+stemWidth: thin
+stemLength: long
+stemSurface: banded
+ring: band
+volva: none
+clustered: false
+substrate: grass
+colors:
+  cap: '#EBDDC4'
+  capCenter: '#6E4A2E'
+  capMarks: '#8E6844'
+  underside: '#F6F0E0'
+  stem: '#E6D8C0'
+  stemMarks: '#7E5C3C'

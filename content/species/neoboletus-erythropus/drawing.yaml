@@ -1,0 +1,19 @@
+form: bolete
+capShape: hemispherical
+capSurface: smooth
+decurrent: false
+stemShape: club
+stemWidth: stout
+stemLength: medium
+stemSurface: dotted
+ring: none
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#744828'
+  capCenter: '#452818'
+  underside: '#C43C1E'
+  stem: '#EAB040'
+  stemBase: '#CC5A2C'
+  stemMarks: '#C42A1A'

@@ -1,0 +1,19 @@
+form: bolete
+capShape: hemispherical
+capSurface: smooth
+decurrent: false
+stemShape: barrel
+stemWidth: stout
+stemLength: short
+stemSurface: netted
+ring: none
+volva: none
+clustered: false
+substrate: leaves
+colors:
+  cap: '#EAE5D6'
+  capCenter: '#CFC9B4'
+  underside: '#C8361F'
+  stem: '#EDBE44'
+  stemBase: '#C8384A'
+  stemMarks: '#B42424'

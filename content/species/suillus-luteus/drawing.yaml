@@ -1,0 +1,19 @@
+form: bolete
+capShape: convex
+capSurface: slimy
+decurrent: false
+stemShape: equal
+stemWidth: medium
+stemLength: short
+stemSurface: dotted
+ring: skirt
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#8A5430'
+  capCenter: '#502A1A'
+  underside: '#EDD258'
+  stem: '#F0E4B4'
+  stemBase: '#BCA08E'
+  stemMarks: '#8E6A58'

@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: scaly
+decurrent: false
+stemShape: equal
+stemWidth: stout
+stemLength: medium
+stemSurface: scaly
+ring: band
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#E2CCA8'
+  capCenter: '#8E5E36'
+  capMarks: '#9C6C40'
+  underside: '#F6EFDC'
+  stem: '#F0E6D0'
+  stemMarks: '#A2744A'

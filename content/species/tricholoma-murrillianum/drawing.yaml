@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: fibrous
+decurrent: false
+stemShape: tapering
+stemWidth: stout
+stemLength: medium
+stemSurface: scaly
+ring: band
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#F8F3E6'
+  capCenter: '#E2CCA4'
+  capMarks: '#C49C68'
+  underside: '#F7F1E0'
+  stem: '#F6F0E0'
+  stemMarks: '#CBA878'
