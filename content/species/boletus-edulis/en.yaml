@@ -1,0 +1,11 @@
+description: A stout bolete with a cap like a bread crust and a fine white net at the top of the stem. It comes in flushes, typically two to three weeks after soaking rain.
+features:
+  cap: 8–25 cm, domed, then cushion-shaped; hazel to chestnut brown with a whitish rim, greasy when wet.
+  gills: Fine pores, white, then yellow and finally olive green; they do not bruise blue.
+  stem: 8–20 cm, barrel- or club-shaped, whitish to pale brown, with a raised white net near the top; no ring.
+  sporePrint: Olive brown.
+  flesh: White and firm, unchanged when cut, with a reddish-brown line under the cap skin; faint mushroom smell.
+habitat: On acid soil with spruce, beech, pine, birch or oak, often along mossy edges and rides where the fly agaric also grows.
+lookAlikes:
+  tylopilus-felleus: The cep has a fine white net on the stem and pores that age yellow to olive. The bitter bolete has a coarse dark brown net and pores that turn pink.
+  imleria-badia: The bay bolete has a streaked stem without a net, and its pores bruise blue-green. The cep has a white net and pores that do not turn blue.

@@ -1,0 +1,10 @@
+description: Ein kleiner brauner Trichter auf hohlem gelbem Stiel, im Falllaub schwer zu sehen. Er bildet vom Frühherbst bis zum strengen Frost Trupps aus Hunderten.
+features:
+  cap: 2–6 cm, dünn, gelb- bis graubraun, mit welligem Rand und einem Loch in der Mitte, das in den Stiel übergeht.
+  gills: Entfernt stehende, gegabelte Leisten, gelblich grau, am Stiel herablaufend.
+  stem: 3–8 cm, hohl, oft flach gedrückt oder gefurcht, trübgelb; ohne Schleier.
+  sporePrint: Weiß bis cremefarben.
+  flesh: Dünn, biegsam und blass, unveränderlich; Geruch schwach erdig.
+habitat: In tiefem Moos und auf stark vermorschtem Holz in feuchten, sauren Nadelwäldern, gelegentlich unter Buchen.
+lookAlikes:
+  galerina-marginata: Der Gifthäubling hat einen gewölbten Hut, dünne echte Lamellen, einen kleinen Ring und braune Sporen. Der Trompetenpfifferling hat einen durchbohrten Trichterhut, stumpfe Leisten, keinen Ring und helle Sporen. Beide wachsen auf bemoostem Moderholz.

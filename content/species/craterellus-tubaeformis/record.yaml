@@ -1,0 +1,27 @@
+latinName: Craterellus tubaeformis
+synonyms: [Cantharellus tubaeformis, Cantharellus infundibuliformis]
+edibility: edible
+cautions: []
+commonNames:
+  en: [Winter chanterelle, Trumpet chanterelle, Yellowfoot]
+  de: [Trompetenpfifferling]
+  fr: [Chanterelle en tube]
+  es: [Rebozuelo atrompetado]
+  it: [Finferla]
+  pl: [Pieprznik trąbkowy]
+regions:
+  [northernEurope, centralEurope, southernEurope, easternNorthAmerica, westernNorthAmerica, asia]
+hostTrees: [spruce, pine, fir, hemlock, beech]
+underside: ridges
+seasonMonths: [9, 10, 11, 12]
+forestTypes: [coniferous, mixed]
+supportedForSearch: true
+rainWindowDays: 30
+minRainMm: 90
+tempMinC: 6
+tempMaxC: 11
+humidityMinPct: 88
+frostTolerant: false
+requirementsBasis:
+  kind: estimate
+  note: Estimated from its late-autumn peak in permanently damp moss.

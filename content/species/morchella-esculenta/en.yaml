@@ -1,0 +1,12 @@
+description: A spring fungus with a honeycomb head on a pale stem. Cut lengthwise, it shows one hollow chamber from tip to base.
+features:
+  cap: 4–12 cm tall, round to egg-shaped, honey yellow to grey-brown; its lower edge is fused to the stem.
+  gills: None; spores form in deep, irregular pits separated by pale ridges.
+  stem: 3–9 cm, cream, finely granular and hollow, swollen and furrowed at the base.
+  sporePrint: Cream to ochre yellow.
+  flesh: Thin, waxy and brittle, whitish; earthy smell.
+habitat: On lime-rich soil in riverside woods with ash and elm, and in old orchards.
+toxicity:
+  effect: Raw or undercooked morels cause severe vomiting and diarrhoea, and deaths are on record. Even cooked, large amounts can cause dizziness, tremor and unsteadiness; the toxins are unknown.
+  onset: Stomach symptoms within about 1–5 hours; nervous symptoms after about 12 hours.
+lookAlikes: {}

@@ -1,0 +1,9 @@
+description: Graue, muschelförmige Hüte, die dachziegelig an Laubholzstämmen sitzen. Kälte löst das Wachstum aus, in milden Winterphasen wächst er weiter.
+features:
+  cap: 5–20 cm, muschel- bis fächerförmig, glatt, schieferblau bis graubraun.
+  gills: Weiß bis cremefarben, gedrängt, weit herablaufend.
+  stem: 1–4 cm, seitlich oder fast fehlend, weiß, an der Basis striegelig; ohne Ring.
+  sporePrint: Weiß bis blass lilagrau.
+  flesh: Dick, weiß und elastisch, unveränderlich; Geruch mild pilzig.
+habitat: An toten oder geschwächten Buchen, Pappeln, Weiden und anderen Laubbäumen, selten an Nadelholz.
+lookAlikes: {}
