@@ -1,0 +1,12 @@
+description: Ein orangebrauner Schleierling mit spitz gebuckeltem Hut, der die Nieren zerstört. Er wächst im selben Moos wie Pfifferlinge und gerät mit ihnen in den Korb.
+features:
+  cap: 3–8 cm, orange- bis rotbraun, trocken und feinfilzig; kegelig, später ausgebreitet mit spitzem Buckel.
+  gills: Dick, breit und entfernt, ockerorange, dann rostbraun.
+  stem: 5–12 cm, hutfarben, gelblich gegürtelt. Jung mit Haarschleier, aber ohne Ring.
+  sporePrint: Rostbraun.
+  flesh: Blass ocker bis orangebraun. Riecht schwach nach Rettich.
+habitat: Auf nassem, saurem Boden unter Fichten und Kiefern, zwischen Torfmoos und Heidelbeeren.
+toxicity:
+  effect: Orellanin verursacht Nierenversagen, das tödlich enden oder lebenslange Dialyse oder eine Transplantation nötig machen kann. Kochen und Trocknen zerstören es nicht.
+  onset: 'Sehr spät: Übelkeit kann nach etwa einem Tag einsetzen, Durst, Flankenschmerz und Nierenversagen erst nach 2–20 Tagen. Wähle den Notruf, ohne auf Symptome zu warten.'
+lookAlikes: {}

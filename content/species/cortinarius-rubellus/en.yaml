@@ -1,0 +1,12 @@
+description: A tawny-orange webcap with a pointed cap that destroys the kidneys. It grows in the same moss as chanterelles and ends up in baskets among them.
+features:
+  cap: 3–8 cm, tawny orange to reddish brown, dry and finely felted; conical, later spreading with a pointed centre.
+  gills: Thick, broad and widely spaced, ochre-orange then rust brown.
+  stem: 5–12 cm, coloured like the cap, with yellowish zigzag bands. A cobweb veil when young, but no ring.
+  sporePrint: Rust brown.
+  flesh: Pale ochre to orange-brown. Faint smell of radish.
+habitat: On wet, acid soil under spruce and pine, among bog moss and bilberry.
+toxicity:
+  effect: Orellanine causes kidney failure that can be fatal or need lifelong dialysis or a transplant. Cooking and drying do not destroy it.
+  onset: 'Very late: nausea may start after a day or so, but thirst, back pain and kidney failure take 2–20 days. Call emergency services without waiting for symptoms.'
+lookAlikes: {}
