@@ -112,3 +112,11 @@ export interface SpeciesCatalog {
   version: number;
   species: Species[];
 }
+
+export interface SpeciesResponse {
+  version: number;
+  /** Absent when the caller's version is current. */
+  species?: Species[];
+  /** Sent with `species`, so that the app can detect a truncated list. */
+  speciesCount?: number;
+}
