@@ -1,0 +1,36 @@
+import { toByteArray } from 'base64-js';
+
+import type { MediaStore } from '@/domain/media/mediaStore';
+import { getAccountFileKey, type PhotoFiles } from '@/domain/media/photoFiles';
+import { getPhotoBase64, putPhoto, removePhoto, requireSignedInUserId } from '@/firebase/photos';
+
+function getMediaKey(userId: string, path: string): string {
+  return getAccountFileKey(userId, `media/${path}`);
+}
+
+/**
+ * MediaStore in the app's document directory. It writes through to the emulated functions, so that
+ * identify and a second device see the photos, and reads through on a miss.
+ */
+export function createLocalMediaStore(photoFiles: PhotoFiles): MediaStore {
+  return {
+    async put(path, bytes) {
+      const userId = requireSignedInUserId();
+      await putPhoto(userId, path, bytes);
+      await photoFiles.writeBytes(getMediaKey(userId, path), bytes);
+    },
+    async url(path) {
+      const userId = requireSignedInUserId();
+      const localUri = await photoFiles.getUri(getMediaKey(userId, path));
+      if (localUri) return localUri;
+      const jpegBase64 = await getPhotoBase64(userId, path);
+      await photoFiles.writeBytes(getMediaKey(userId, path), toByteArray(jpegBase64));
+      return `data:image/jpeg;base64,${jpegBase64}`;
+    },
+    async remove(path) {
+      const userId = requireSignedInUserId();
+      await removePhoto(userId, path);
+      await photoFiles.removeFile(getMediaKey(userId, path));
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import type { MediaStore } from '@/domain/media/mediaStore';
+import { getPhotoBase64, putPhoto, removePhoto, requireSignedInUserId } from '@/firebase/photos';
+
+/** MediaStore on the putPhoto, getPhoto and removePhoto callables. */
+export function createCallableMediaStore(): MediaStore {
+  return {
+    async put(path, bytes) {
+      await putPhoto(requireSignedInUserId(), path, bytes);
+    },
+    async url(path) {
+      return `data:image/jpeg;base64,${await getPhotoBase64(requireSignedInUserId(), path)}`;
+    },
+    async remove(path) {
+      await removePhoto(requireSignedInUserId(), path);
+    },
+  };
+}
