@@ -1,9 +1,8 @@
-/** A local date is a YYYY-MM-DD string. Arithmetic runs in UTC, so the device's zone has no effect. */
-
-const DAY_MS = 86_400_000;
+// A local date is a YYYY-MM-DD string. Arithmetic runs in UTC, so the device's zone has no effect.
+import { DAY_MS, SECOND_MS } from './clock';
 
 export function getLocalDate(timeMs: number, utcOffsetSeconds: number): string {
-  return new Date(timeMs + utcOffsetSeconds * 1000).toISOString().slice(0, 10);
+  return new Date(timeMs + utcOffsetSeconds * SECOND_MS).toISOString().slice(0, 10);
 }
 
 export function addDays(date: string, dayCount: number): string {

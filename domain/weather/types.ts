@@ -43,4 +43,6 @@ export interface WeatherCells {
   cells: Record<string, CellWeather>;
   /** True when the refresh failed for at least one requested cell. */
   stale: boolean;
+  /** True when a quota prevented at least one refresh. Implies `stale`. */
+  quotaExceeded: boolean;
 }
