@@ -7,4 +7,6 @@ features:
   flesh: Thin, pliable and pale, unchanging; faint earthy smell.
 habitat: In deep moss and on very rotten wood in damp, acid conifer forest, occasionally under beech.
 lookAlikes:
+  cortinarius-rubellus: The deadly webcap has a pointed cap, rusty true gills and a solid stem with yellowish bands. The winter chanterelle has a hole in its cap, greyish ridges and a hollow stem. Single webcaps often stand within its troops.
   galerina-marginata: The funeral bell has a domed cap, thin true gills, a small ring and brown spores. The winter chanterelle has a pierced funnel cap, blunt ridges, no ring and pale spores. Both grow on mossy rotten wood.
+  craterellus-lutescens: The winter chanterelle has distinct greyish ridges and a dull yellow stem. The golden trumpet is nearly smooth and orange-yellow beneath, with a brighter stem and a fruity smell.

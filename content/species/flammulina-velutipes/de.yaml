@@ -11,3 +11,4 @@ toxicity:
   onset: Innerhalb weniger Stunden. Beschwerden nach 6 Stunden oder später deuten auf den Gifthäubling und sind ein Notfall.
 lookAlikes:
   galerina-marginata: Der Gifthäubling hat einen silbrig überfaserten Stiel mit Ring oder Ringzone, bräunliche Lamellen und rostbraune Sporen. Der Samtfußrübling hat einen samtigen, ringlosen Stiel, helle Lamellen und weiße Sporen. Beide können im Winter am selben Stamm wachsen.
+  hypholoma-fasciculare: Der Grünblättrige Schwefelkopf hat einen trockenen Hut, grünliche Lamellen, einen glatten gelben Stiel und purpurbraune Sporen. Der Samtfußrübling hat einen schleimigen Hut, cremefarbene Lamellen, einen dunkel samtigen Stiel und weiße Sporen.

@@ -11,3 +11,4 @@ toxicity:
   onset: Within a few hours. Symptoms after 6 hours or more suggest the funeral bell and are an emergency.
 lookAlikes:
   galerina-marginata: The funeral bell has a silvery-streaked stem with a ring or ring zone, brownish gills and rust-brown spores. The velvet shank has a velvety ringless stem, pale gills and white spores. Both can share a log in winter.
+  hypholoma-fasciculare: The sulphur tuft has a dry cap, greenish gills, a smooth yellow stem and purple-brown spores. The velvet shank has a slimy cap, cream gills, a dark velvety stem and white spores.

@@ -7,7 +7,6 @@ commonNames:
   de: [Gifthäubling, Nadelholzhäubling]
   fr: [Galère marginée]
   es: [Galerina mortal]
-  it: [Galerina marginata]
   pl: [Hełmówka jadowita, Hełmówka obrzeżona]
 regions:
   [

@@ -6,4 +6,5 @@ features:
   sporePrint: Weiß.
   flesh: Weiß und faserig, unveränderlich; riecht hefeartig, im Alter säuerlich.
 habitat: Am Fuß alter lebender Eichen und an ihren Stümpfen, seltener an Edelkastanie, Buche oder Ahorn.
-lookAlikes: {}
+lookAlikes:
+  meripilus-giganteus: Der Riesenporling hat viel breitere Fächer, und seine Poren schwärzen bei Berührung. Der Klapperschwamm hat kleine Hütchen und hell bleibende Poren.

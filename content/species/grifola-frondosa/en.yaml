@@ -6,4 +6,5 @@ features:
   sporePrint: White.
   flesh: White and fibrous, unchanging; smells yeasty, and sour when old.
 habitat: At the base of old living oaks and their stumps, less often with sweet chestnut, beech or maple.
-lookAlikes: {}
+lookAlikes:
+  meripilus-giganteus: The giant polypore has much broader fans, and its pores turn black where handled. Hen-of-the-woods has small fronds and pores that stay pale.

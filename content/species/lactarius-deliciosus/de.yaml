@@ -6,4 +6,6 @@ features:
   sporePrint: Cremefarben bis hellocker.
   flesh: Brüchig und blass, am Rand von der Milch orange, nach Stunden grünend; Geruch obstartig.
 habitat: Nur bei Kiefern, auf Sand- oder Kalkboden, oft in jungen Pflanzungen und an grasigen Rändern.
-lookAlikes: {}
+lookAlikes:
+  lactarius-torminosus: Der Birkenmilchling hat weiße Milch und einen zottigen rosa Hutrand und wächst bei Birken. Der Edelreizker hat orange Milch und einen kahlen Hut und wächst bei Kiefern.
+  paxillus-involutus: Der Kahle Krempling hat keine Milch, einen filzigen eingerollten Rand, dunkelbraun fleckende Lamellen und braune Sporen. Der Edelreizker milcht orange, fleckt grün und hat helle Sporen.

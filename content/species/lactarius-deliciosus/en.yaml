@@ -6,4 +6,6 @@ features:
   sporePrint: Cream to pale ochre.
   flesh: Brittle and pale, orange at the edges from the milk, greening after hours; fruity smell.
 habitat: Only with pines, on sandy or chalky soil, often in young plantations and along grassy edges.
-lookAlikes: {}
+lookAlikes:
+  lactarius-torminosus: The woolly milkcap has white milk and a shaggy pinkish cap edge, and grows with birch. The saffron milkcap has orange milk and a bald cap, and grows with pine.
+  paxillus-involutus: The brown rollrim has no milk, a felty inrolled edge, gills that bruise dark brown and brown spores. The saffron milkcap bleeds orange milk, bruises green and has pale spores.

@@ -6,4 +6,6 @@ features:
   sporePrint: Weiß bis blass lilagrau.
   flesh: Dick, weiß und elastisch, unveränderlich; Geruch mild pilzig.
 habitat: An toten oder geschwächten Buchen, Pappeln, Weiden und anderen Laubbäumen, selten an Nadelholz.
-lookAlikes: {}
+lookAlikes:
+  pleurocybella-porrigens: Der Ohrförmige Seitling ist reinweiß, sehr dünn und stiellos und wächst an morschem Nadelholz. Der Austernseitling ist grau bis braun und dickfleischig und wächst vor allem an Laubholz.
+  omphalotus-olearius: Der Ölbaumtrichterling hat orange Lamellen, oranges Fleisch und einen langen Stiel. Der Austernseitling hat weißliche Lamellen, weißes Fleisch und höchstens einen kurzen seitlichen Stiel.

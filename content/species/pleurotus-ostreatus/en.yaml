@@ -6,4 +6,6 @@ features:
   sporePrint: White to pale lilac grey.
   flesh: Thick, white and elastic, unchanging; mild mushroom smell.
 habitat: On dead or weakened beech, poplar, willow and other broadleaf trees, rarely on conifers.
-lookAlikes: {}
+lookAlikes:
+  pleurocybella-porrigens: Angel's wings are pure white, very thin and stemless, and grow on rotten conifer wood. The oyster mushroom is grey to brown and thick-fleshed, and grows mainly on broadleaf trees.
+  omphalotus-olearius: The jack-o'-lantern has orange gills, orange flesh and a long stem. The oyster mushroom has whitish gills, white flesh and at most a short side stem.
