@@ -1,4 +1,4 @@
-import type { Species } from '@/domain/species/types';
+import type { PhotoCredit, Species } from '@/domain/species/types';
 
 /** Returns a valid, searchable species that is in season all year. */
 export function createSpecies(overrides: Partial<Species> = {}): Species {
@@ -53,6 +53,19 @@ export function createSpecies(overrides: Partial<Species> = {}): Species {
       colors: { cap: '#C99558', capCenter: '#86491F', underside: '#EBE0AC', stem: '#D8C19A' },
     },
     translations: {},
+    ...overrides,
+  };
+}
+
+export function createPhotoCredit(overrides: Partial<PhotoCredit> = {}): PhotoCredit {
+  const file = overrides.file ?? 'bolete.jpg';
+  return {
+    file,
+    author: 'Test author',
+    licence: 'CC0',
+    licenceUrl: null,
+    sourceUrl: `https://wiki.invalid/wiki/File:${file}`,
+    creditConfirmed: true,
     ...overrides,
   };
 }

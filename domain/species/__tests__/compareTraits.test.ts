@@ -1,0 +1,23 @@
+import { createSpecies } from '@/test/support/speciesFactory';
+
+import { compareTraits } from '../compareTraits';
+
+function createSpeciesWithTraits(traits) {
+  return createSpecies({ drawing: { ...createSpecies().drawing, ...traits } });
+}
+
+test('separates the traits that differ', () => {
+  const { differingTraits } = compareTraits(
+    createSpecies(),
+    createSpeciesWithTraits({ volva: 'sac' }),
+  );
+  expect(differingTraits).toEqual([
+    { trait: 'volva', firstValue: 'volva.none', secondValue: 'volva.sac' },
+  ]);
+});
+
+test('two kinds of ring are not a difference', () => {
+  const first = createSpeciesWithTraits({ ring: 'band' });
+  const second = createSpeciesWithTraits({ ring: 'zone' });
+  expect(compareTraits(first, second).differingTraits).toEqual([]);
+});

@@ -1,0 +1,34 @@
+import type { Species } from './types';
+
+/**
+ * Only traits that are stable in the field are compared. Variants that weather or age can turn into
+ * each other are merged, so that they are never presented as a way to tell two species apart.
+ */
+const TRAIT_READERS = {
+  underside: ({ underside }: Species) => `underside.${underside}` as const,
+  ring: ({ drawing }: Species) => (drawing.ring === 'none' ? 'ring.absent' : 'ring.present'),
+  volva: ({ drawing }: Species) => `volva.${drawing.volva}` as const,
+  stemSurface: ({ drawing: { stemSurface } }: Species) =>
+    `stemSurface.${stemSurface === 'fibrous' ? 'smooth' : stemSurface}` as const,
+};
+
+export type Trait = keyof typeof TRAIT_READERS;
+export type TraitValue = ReturnType<(typeof TRAIT_READERS)[Trait]>;
+
+export interface TraitComparison {
+  trait: Trait;
+  firstValue: TraitValue;
+  secondValue: TraitValue;
+}
+
+export function compareTraits(first: Species, second: Species) {
+  const comparisons = (Object.keys(TRAIT_READERS) as Trait[]).map((trait): TraitComparison => ({
+    trait,
+    firstValue: TRAIT_READERS[trait](first),
+    secondValue: TRAIT_READERS[trait](second),
+  }));
+  return {
+    differingTraits: comparisons.filter((row) => row.firstValue !== row.secondValue),
+    sharedTraits: comparisons.filter((row) => row.firstValue === row.secondValue),
+  };
+}

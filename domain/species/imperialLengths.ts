@@ -1,0 +1,20 @@
+const MM_PER_INCH = 25.4;
+const MM_PER_UNIT: Record<string, number> = { mm: 1, cm: 10 };
+
+const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+const SEPARATOR = String.raw`\s?(?:[–×-]|to|bis)\s?`;
+const METRIC_LENGTH = new RegExp(
+  String.raw`(${NUMBER}(?:${SEPARATOR}${NUMBER})*)\s?(cm|mm)\b`,
+  'g',
+);
+
+/** Rewrites lengths such as "5–12 cm" or "3 mm" in `text` as rounded inches. */
+export function convertLengthsToInches(text: string, language: string): string {
+  return text.replace(METRIC_LENGTH, (_match, values: string, unit: string) => {
+    const inchValues = values.replace(new RegExp(NUMBER, 'g'), (value) => {
+      const inches = (Number(value.replace(',', '.')) * MM_PER_UNIT[unit]) / MM_PER_INCH;
+      return Number(inches.toPrecision(inches < 1 ? 1 : 2)).toLocaleString(language);
+    });
+    return `${inchValues}″`;
+  });
+}

@@ -1,0 +1,5 @@
+import { useCatalogStore, type IndexedCatalog } from '@/stores/catalogStore';
+
+export function useCatalog(): IndexedCatalog {
+  return useCatalogStore();
+}

@@ -1,0 +1,65 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+
+import type { Species, SpeciesCatalog } from '@/domain/species/types';
+
+const MANIFEST_KEY = 'catalog/manifest';
+const CHUNK_KEY_PREFIX = 'catalog/chunks/';
+/** Increment when the shape of Species changes, so that an app update discards the old rows. */
+const FORMAT_VERSION = 1;
+/** Keeps each row far below Android's limit of about 2 MB. */
+const SPECIES_PER_CHUNK = 50;
+
+export type RowStorage = Pick<
+  AsyncStorageStatic,
+  'getItem' | 'setItem' | 'getAllKeys' | 'removeItem'
+>;
+
+interface Manifest {
+  formatVersion: number;
+  version: number;
+  chunkKeys: string[];
+}
+
+/** Resolves to null unless a complete catalogue newer than `currentVersion` is stored. */
+export async function loadStoredCatalog(
+  storage: RowStorage,
+  currentVersion: number,
+): Promise<SpeciesCatalog | null> {
+  const manifest = await readRow<Manifest>(storage, MANIFEST_KEY);
+  if (manifest?.formatVersion !== FORMAT_VERSION || manifest.version <= currentVersion) return null;
+
+  const chunks = await Promise.all(
+    manifest.chunkKeys.map((key) => readRow<Species[]>(storage, key)),
+  );
+  if (!chunks.every((chunk) => chunk !== null)) return null;
+  return { version: manifest.version, species: chunks.flat() };
+}
+
+/** The manifest is written last, so an interrupted save leaves the previous catalogue readable. */
+export async function saveCatalog(storage: RowStorage, catalog: SpeciesCatalog): Promise<void> {
+  const { version, species } = catalog;
+  const manifest: Manifest = { formatVersion: FORMAT_VERSION, version, chunkKeys: [] };
+  try {
+    for (let offset = 0; offset < species.length; offset += SPECIES_PER_CHUNK) {
+      const key = `${CHUNK_KEY_PREFIX}${version}/${offset}`;
+      await storage.setItem(key, JSON.stringify(species.slice(offset, offset + SPECIES_PER_CHUNK)));
+      manifest.chunkKeys.push(key);
+    }
+    await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+  } finally {
+    await removeUnreferencedChunks(storage);
+  }
+}
+
+async function readRow<T>(storage: RowStorage, key: string): Promise<T | null> {
+  return JSON.parse((await storage.getItem(key)) ?? 'null');
+}
+
+async function removeUnreferencedChunks(storage: RowStorage): Promise<void> {
+  const manifest = await readRow<Manifest>(storage, MANIFEST_KEY);
+  for (const key of await storage.getAllKeys()) {
+    if (key.startsWith(CHUNK_KEY_PREFIX) && !manifest?.chunkKeys.includes(key)) {
+      await storage.removeItem(key);
+    }
+  }
+}
