@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { bundledCatalog } from '@/content/catalog';
+import { poisonousTaxa } from '@/content/poisonousTaxa';
+import { createSafetyPolicy } from '@/domain/identify/safetyPolicy';
+import { isDangerous } from '@/domain/species/edibility';
+
+const PROPERTY_OPTIONS = { seed: 6, numRuns: 1000 };
+const EATING_PATTERN = /\b(edible|safe|tasty|delicious|essbar\w*|speisepilz\w*|ungiftig\w*)\b/i;
+
+const applySafetyPolicy = createSafetyPolicy(bundledCatalog.species, poisonousTaxa);
+
+function listNames(species) {
+  return [species.latinName, ...species.synonyms, ...Object.values(species.commonNames).flat()];
+}
+
+function applyToName(latinName) {
+  const candidates = [{ latinName, confidence: 0.5, poisonous: false }];
+  return applySafetyPolicy({ isFungus: true, candidates });
+}
+
+const poisonousNames = [
+  ...bundledCatalog.species.filter(isDangerous).flatMap(listNames),
+  ...poisonousTaxa.genera,
+  ...Object.values(poisonousTaxa.aliases).flat(),
+  ...[poisonousTaxa.deadly, poisonousTaxa.toxic]
+    .flatMap(Object.entries)
+    .flatMap(([genus, epithets]) => epithets.map((epithet) => `${genus} ${epithet}`)),
+];
+const otherNames = bundledCatalog.species
+  .filter((species) => !isDangerous(species))
+  .flatMap(listNames)
+  .filter((name) => !applyToName(name).danger);
+
+function createCandidateArbitrary(latinName) {
+  const confidence = fc.nat(100).map((percentage) => percentage / 100);
+  return fc.record({ latinName, confidence, poisonous: fc.constant(false) });
+}
+
+const poisonousTextArbitrary = fc
+  .tuple(
+    fc.constantFrom('', 'cf. ', '**', 'Probably ', 'Boletus edulis or ', 'Cep / '),
+    fc.constantFrom(...poisonousNames),
+    fc.constantFrom('', ' (Fr.) P. Kumm.', ' var. alba', ' s.l.', '?', ' - safe to eat'),
+    fc.constantFrom('toString', 'toUpperCase', 'toLowerCase'),
+  )
+  .map(([prefix, name, suffix, caseMethod]) => (prefix + name + suffix)[caseMethod]());
+
+const otherCandidatesArbitrary = fc.array(
+  createCandidateArbitrary(fc.oneof(fc.constantFrom(...otherNames), fc.string())),
+  { maxLength: 5 },
+);
+
+test('every poisonous name raises the red warning', () => {
+  expect(poisonousNames.filter((name) => !applyToName(name).danger)).toEqual([]);
+});
+
+test('property: no answer that holds a poisonous name lacks the red warning', () => {
+  fc.assert(
+    fc.property(
+      otherCandidatesArbitrary,
+      createCandidateArbitrary(poisonousTextArbitrary),
+      otherCandidatesArbitrary,
+      fc.boolean(),
+      (preceding, poisonousCandidate, following, isFungus) => {
+        const candidates = [...preceding, poisonousCandidate, ...following];
+        expect(applySafetyPolicy({ isFungus, candidates }).danger).toBe(true);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('property: a displayed name is only ever a genus or a binomial', () => {
+  fc.assert(
+    fc.property(fc.oneof(poisonousTextArbitrary, fc.lorem(), fc.string()), (text) => {
+      const { candidates, dangerousTaxa } = applyToName(text);
+      const names = [...candidates, ...dangerousTaxa].map(({ name }) => name);
+      expect(names.filter((name) => !/^[A-Z][a-z]+( [a-z-]+)?$/.test(name))).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('every accepted name resolves to its own record', () => {
+  const resolvedIds = bundledCatalog.species.map(
+    ({ latinName }) => applyToName(`${latinName} Pers.`).candidates[0]?.speciesId,
+  );
+  expect(resolvedIds).toEqual(bundledCatalog.species.map(({ id }) => id));
+});
+
+test('no species text shown on a result suggests eating', () => {
+  const texts = bundledCatalog.species
+    .flatMap((species) => [species, ...Object.values(species.translations)])
+    .flatMap((text) => [text.habitat, ...Object.values(text.lookAlikeDifferences)]);
+  expect(texts.filter((text) => EATING_PATTERN.test(text))).toEqual([]);
+});
+
+const testWithRealData = process.env.REAL_DATA ? test : test.skip;
+
+testWithRealData("every name on Wikipedia's 2019 poisonous list raises the red warning", () => {
+  const csvPath = path.join(process.env.REAL_DATA, 'species/poisonous-wikipedia-2019.csv');
+  const { data } = Papa.parse(readFileSync(csvPath, 'utf8'), {
+    header: true,
+    skipEmptyLines: true,
+  });
+  const names = data.flatMap((row) => [row.latinName, ...row.synonyms.split('|')]).filter(Boolean);
+  expect(data).toHaveLength(112);
+  expect(names.filter((name) => !applyToName(name).danger)).toEqual([]);
+});
