@@ -1,0 +1,72 @@
+import { memo, useId, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Defs, G, Path } from 'react-native-svg';
+
+import type { DrawingTraits } from '@/domain/species/drawingTraits';
+
+import { buildScene } from './buildScene';
+import { GradientDefinition } from './GradientDefinition';
+import { PAPER } from './paint';
+import type { Gradient, Layer, Shape } from './types';
+
+/** The square that holds the specimens. A frame of another aspect ratio shows more scenery. */
+const VIEW_BOX = '-57 -100 114 114';
+
+interface SpeciesDrawingProps {
+  traits: DrawingTraits;
+  width: number | `${number}%`;
+  height: number | `${number}%`;
+}
+
+/** Returns the distinct gradients of `layers`, keyed by their JSON. */
+function collectGradients(layers: Layer[]): Map<string, Gradient> {
+  const gradients = new Map<string, Gradient>();
+  for (const { fill } of layers.flatMap((layer) => layer.shapes)) {
+    if (typeof fill === 'object') gradients.set(JSON.stringify(fill), fill);
+  }
+  return gradients;
+}
+
+/** Hidden from screen readers: the caller supplies the visible and the accessibility label. */
+export const SpeciesDrawing = memo(function SpeciesDrawing({
+  traits,
+  width,
+  height,
+}: SpeciesDrawingProps) {
+  const idPrefix = useId();
+  const layers = useMemo(() => buildScene(traits), [traits]);
+  const gradients = collectGradients(layers);
+  const gradientKeys = [...gradients.keys()];
+  const getGradientId = (key: string) => `${idPrefix}${gradientKeys.indexOf(key)}`;
+  const resolveFill = (fill: Shape['fill'] = 'none') =>
+    typeof fill === 'string' ? fill : `url(#${getGradientId(JSON.stringify(fill))})`;
+
+  return (
+    <Svg width={width} height={height} viewBox={VIEW_BOX} style={styles.paper} aria-hidden>
+      <Defs>
+        {[...gradients].map(([key, gradient]) => (
+          <GradientDefinition key={key} id={getGradientId(key)} gradient={gradient} />
+        ))}
+      </Defs>
+      {layers.map(({ transform, shapes }, layerIndex) => (
+        <G key={layerIndex} transform={transform} strokeLinecap="round" strokeLinejoin="round">
+          {shapes.map(({ path, fill, stroke, strokeWidth, opacity }, shapeIndex) => (
+            <Path
+              key={shapeIndex}
+              d={path}
+              fill={resolveFill(fill)}
+              fillOpacity={opacity}
+              stroke={stroke}
+              strokeWidth={strokeWidth}
+              strokeOpacity={opacity}
+            />
+          ))}
+        </G>
+      ))}
+    </Svg>
+  );
+});
+
+const styles = StyleSheet.create({
+  paper: { backgroundColor: PAPER },
+});

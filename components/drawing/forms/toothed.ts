@@ -1,0 +1,19 @@
+import { buildSpike } from '../geometry/paths';
+import { translatePoint } from '../geometry/points';
+import { scatterPoints } from '../geometry/surfaces';
+import { darkenColor, lightenColor } from '../paint';
+import { drawSpecimenGroup } from '../parts/specimenGroup';
+import type { TextureRenderer } from '../parts/underside';
+import type { FormRenderer } from '../types';
+
+const drawTeeth: TextureRenderer = (surface, color, random) => ({
+  path: scatterPoints(surface, 3.2, random)
+    .map((point) => buildSpike(point, translatePoint(point, 0, random(2.6, 4.2)), 0.7))
+    .join(''),
+  fill: lightenColor(color, 0.3),
+  stroke: darkenColor(color, 0.55),
+  strokeWidth: 0.25,
+});
+
+export const drawToothed: FormRenderer = (traits, random) =>
+  drawSpecimenGroup(traits, { waviness: 0.06, drawTexture: drawTeeth }, random);
