@@ -1,7 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
 import { callFunction } from './callFunction';
-import { getFirebase } from './client';
 
 interface PhotoRequest {
   path: string;
@@ -10,16 +9,6 @@ interface PhotoRequest {
    * The server refuses a call whose token belongs to a different user.
    */
   expectedUserId: string;
-}
-
-export function getSignedInUserId(): string | null {
-  return getFirebase().auth.currentUser?.uid ?? null;
-}
-
-export function requireSignedInUserId(): string {
-  const userId = getSignedInUserId();
-  if (userId === null) throw new Error('Photo storage requires a signed-in user');
-  return userId;
 }
 
 export async function putPhoto(userId: string, path: string, bytes: Uint8Array): Promise<void> {

@@ -1,5 +1,6 @@
 import type { MediaStore } from '@/domain/media/mediaStore';
-import { getPhotoBase64, putPhoto, removePhoto, requireSignedInUserId } from '@/firebase/photos';
+import { requireSignedInUserId } from '@/firebase/currentUser';
+import { getPhotoBase64, putPhoto, removePhoto } from '@/firebase/photos';
 
 /** MediaStore on the putPhoto, getPhoto and removePhoto callables. */
 export function createCallableMediaStore(): MediaStore {

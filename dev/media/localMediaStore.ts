@@ -2,7 +2,8 @@ import { toByteArray } from 'base64-js';
 
 import type { MediaStore } from '@/domain/media/mediaStore';
 import { getAccountFileKey, type PhotoFiles } from '@/domain/media/photoFiles';
-import { getPhotoBase64, putPhoto, removePhoto, requireSignedInUserId } from '@/firebase/photos';
+import { requireSignedInUserId } from '@/firebase/currentUser';
+import { getPhotoBase64, putPhoto, removePhoto } from '@/firebase/photos';
 
 function getMediaKey(userId: string, path: string): string {
   return getAccountFileKey(userId, `media/${path}`);

@@ -1,0 +1,102 @@
+import { getPhotoPaths, type JournalRow } from './journalRow';
+import type { EntryRevision } from './journalServer';
+import type { EntryContent } from './types';
+
+export interface LocalChange {
+  id: string;
+  revisionId: string;
+  deviceTimeMs: number;
+  /** Null for a deletion. */
+  content: EntryContent | null;
+}
+
+function getUnion(...lists: string[][]): string[] {
+  return [...new Set(lists.flat())];
+}
+
+function getDifference(list: string[], excluded: string[]): string[] {
+  return list.filter((item) => !excluded.includes(item));
+}
+
+function getIntersection(first: string[], second: string[]): string[] {
+  return first.filter((item) => second.includes(item));
+}
+
+export function applyLocalChange(row: JournalRow | null, change: LocalChange): JournalRow {
+  const previousPaths = getPhotoPaths(row);
+  const nextPaths = change.content?.photoPaths ?? [];
+  return {
+    ...change,
+    updatedAtMs: row?.updatedAtMs ?? 0,
+    isPushed: false,
+    pendingUploads: getUnion(row?.pendingUploads ?? [], getDifference(nextPaths, previousPaths)),
+    pendingRemovals: getUnion(row?.pendingRemovals ?? [], getDifference(previousPaths, nextPaths)),
+  };
+}
+
+/**
+ * Converts the time of a local action to the server's clock. It happens once per revision, so a
+ * retry cannot make an old edit look newer. `clockOffsetMs` is server time minus device time.
+ */
+export function assignServerTime(
+  row: JournalRow,
+  deviceNowMs: number,
+  clockOffsetMs: number,
+): JournalRow {
+  if (row.deviceTimeMs === null) return row;
+  // An action lies in the device's future when its clock was set back afterwards.
+  const actionTimeMs = Math.min(row.deviceTimeMs, deviceNowMs) + clockOffsetMs;
+  // An edit is always later than the revision it replaced, whatever the clocks say.
+  return { ...row, deviceTimeMs: null, updatedAtMs: Math.max(actionTimeMs, row.updatedAtMs + 1) };
+}
+
+/** A total order, so that every device picks the same winner. */
+function isNewer(revision: EntryRevision, other: EntryRevision): boolean {
+  if (revision.updatedAtMs !== other.updatedAtMs) return revision.updatedAtMs > other.updatedAtMs;
+  return revision.revisionId > other.revisionId;
+}
+
+function createSyncedRow(remote: EntryRevision): JournalRow {
+  return { ...remote, deviceTimeMs: null, isPushed: true, pendingUploads: [], pendingRemovals: [] };
+}
+
+/** Last write wins. `row` must have its server time assigned. */
+export function mergeRemoteRevision(row: JournalRow | null, remote: EntryRevision): JournalRow {
+  if (!row) return createSyncedRow(remote);
+  if (row.revisionId === remote.revisionId) return markPushed(row, remote.revisionId);
+
+  const localPaths = getPhotoPaths(row);
+  const remotePaths = getPhotoPaths(remote);
+  const knownPaths = getUnion(localPaths, remotePaths, row.pendingRemovals);
+  // A photo that the loser dropped may be gone from the server, so it is uploaded again.
+  if (isNewer(row, remote)) {
+    return {
+      ...row,
+      isPushed: false,
+      pendingUploads: getUnion(row.pendingUploads, getDifference(localPaths, remotePaths)),
+      pendingRemovals: getDifference(knownPaths, localPaths),
+    };
+  }
+  return {
+    ...createSyncedRow(remote),
+    pendingUploads: getUnion(row.pendingUploads, getIntersection(remotePaths, row.pendingRemovals)),
+    pendingRemovals: getDifference(knownPaths, remotePaths),
+  };
+}
+
+/** Has no effect when the entry was edited after `revisionId` was sent. */
+export function markPushed(row: JournalRow, revisionId: string): JournalRow {
+  return !row.isPushed && row.revisionId === revisionId ? { ...row, isPushed: true } : row;
+}
+
+export function markPhotoUploaded(row: JournalRow, path: string): JournalRow {
+  return { ...row, pendingUploads: getDifference(row.pendingUploads, [path]) };
+}
+
+export function markPhotoRemoved(row: JournalRow, path: string): JournalRow {
+  return {
+    ...row,
+    pendingUploads: getDifference(row.pendingUploads, [path]),
+    pendingRemovals: getDifference(row.pendingRemovals, [path]),
+  };
+}

@@ -1,0 +1,22 @@
+import { assignServerTime, markPushed, mergeRemoteRevision } from '@/domain/journal/rowTransitions';
+
+import type { GetClockOffset } from './clockOffset';
+import type { JournalContext } from './journalContext';
+
+/** Writes the local revision, unless the server already has it or a later one. */
+export async function pushEntry(
+  { store, server, clock }: JournalContext,
+  getClockOffset: GetClockOffset,
+  id: string,
+): Promise<void> {
+  const clockOffsetMs = await getClockOffset();
+  const remote = await server.getRevision(id);
+  // The merge is stored before the write, so a lost reply cannot lose the photo work it queues.
+  const merged = await store.updateRow(id, (row) => {
+    const localRow = row && assignServerTime(row, clock.getTime(), clockOffsetMs);
+    return remote ? mergeRemoteRevision(localRow, remote) : localRow;
+  });
+  if (!merged || merged.isPushed) return;
+  await server.putRevision(merged, remote?.revisionId ?? null);
+  await store.updateRow(id, (row) => row && markPushed(row, merged.revisionId));
+}
