@@ -9,4 +9,7 @@ habitat: With birch, spruce and pine on acid soil, in woods, on heaths and in pl
 toxicity:
   effect: Ibotenic acid and muscimol act on the brain, causing vomiting, confusion, twitching and deep drowsiness. Severe cases bring seizures and coma; deaths are rare but recorded.
   onset: Usually after 30 minutes to 3 hours; the effects can last a day.
-lookAlikes: {}
+lookAlikes:
+  amanita-caesarea: The fly agaric has white gills, a white stem and a warty bulb, even when rain has washed its cap bare. Caesar's mushroom has yellow gills and a yellow stem in a large white bag.
+  amanita-jacksonii: The fly agaric has white gills and rings of warts around its bulb. Jackson's slender Caesar has yellow gills, an orange-patterned yellow stem and a white bag.
+  amanita-rubescens: A faded fly agaric is yellow-orange under the cap skin and never reddens. The blusher has a brownish-pink cap, a grooved ring and flesh that turns wine-pink where damaged.

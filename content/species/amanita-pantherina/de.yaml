@@ -10,4 +10,7 @@ toxicity:
   effect: Hohe Gehalte an Ibotensäure und Muscimol verursachen Delirium, Krämpfe und Koma. Die Atmung kann aussetzen, und einzelne Vergiftungen enden tödlich.
   onset: Meist nach 30 Minuten bis 3 Stunden, beginnend mit Schwindel und einem rauschartigen Zustand.
 lookAlikes:
+  amanita-rubescens: Der Pantherpilz hat reinweiße Flocken, einen glatten Ring, eine gerandete Knolle und weiß bleibendes Fleisch. Der Perlpilz hat graue bis rötliche Flocken, einen gerieften Ring, keinen Knollenrand und an Verletzungen rötendes Fleisch.
   macrolepiota-procera: Der Pantherpilz hat abwischbare weiße Flocken auf braunem Hut und einen weißen Stiel mit festem Ring. Der Parasol hat festsitzende braune Schuppen auf hellem Hut und einen genatterten Stiel mit verschiebbarem Ring.
+  amanita-fulva: Beide haben einen gerieften Hutrand, und der Pantherpilz kann Flocken und Ring verlieren. Sein Stiel endet in einer gerandeten Knolle; der Rotbraune Scheidenstreifling steckt ohne Knolle in einer lockeren, rostfleckigen Scheide.
+  amanita-gemmata: Der Pantherpilz ist braun und behält meist seinen Ring; der Narzissengelbe Wulstling ist blassgelb und verliert ihn früh. Es gibt Übergangsformen, und beide enthalten dieselben Nervengifte.

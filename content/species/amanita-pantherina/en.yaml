@@ -10,4 +10,7 @@ toxicity:
   effect: High levels of ibotenic acid and muscimol cause delirium, seizures and coma. Breathing can fail, and some poisonings end in death.
   onset: Usually after 30 minutes to 3 hours, starting with dizziness and a state like drunkenness.
 lookAlikes:
+  amanita-rubescens: The panther cap has pure white warts, a smooth ring, a collared bulb and flesh that stays white. The blusher has greyish or pinkish patches, a grooved ring, no collar and flesh that reddens where damaged.
   macrolepiota-procera: The panther cap has loose white warts on a brown cap, and a white stem with a fixed ring. The parasol has fixed brown scales on a pale cap, and a snakeskin stem with a ring that slides.
+  amanita-fulva: Both have a grooved cap margin, and the panther cap can lose its warts and ring. Its stem ends in a collared bulb, whereas the tawny grisette has no bulb and stands in a loose, rust-stained bag.
+  amanita-gemmata: The panther cap is brown and usually keeps its ring; the jewelled amanita is pale yellow and soon loses it. Intermediate forms occur, and both hold the same nerve poisons.

@@ -11,3 +11,8 @@ toxicity:
   onset: Erbrechen und wässriger Durchfall beginnen meist nach 6–24 Stunden; die Leber versagt Tage später, nach scheinbarer Erholung. Wähle den Notruf, ohne auf Symptome zu warten.
 lookAlikes:
   agaricus-campestris: Der Kegelhütige Knollenblätterpilz hat weiße Lamellen, weiße Sporen und einen langen, faserschuppigen Stiel mit Scheide. Der Wiesenchampignon ist gedrungen, hat rosa, dann dunkelbraune Lamellen und eine zugespitzte Basis ohne Scheide.
+  agaricus-arvensis: Der Kegelhütige Knollenblätterpilz behält weiße Lamellen und hat eine Scheide. Der Schafchampignon hat einen Zahnradring, Anisgeruch, dunkelbraune Sporen und keine Scheide. Junge Exemplare lassen sich an der Lamellenfarbe nicht trennen.
+  agaricus-bisporus: Der Kegelhütige Knollenblätterpilz hat weiße Lamellen, weiße Sporen und eine bescheidete Knolle. Der Zuchtchampignon hat rosa, dann dunkelbraune Lamellen und einen kurzen Stiel ohne Scheide.
+  coprinus-comatus: Ein junger Kegelhütiger Knollenblätterpilz kann so weiß und eiförmig sein wie ein Schopftintling, hat aber einen glatten Hut und eine Scheide. Der Tintling hat abstehende Schuppen, keine Scheide und Lamellen, die rosa, dann schwarz werden.
+  hygrophorus-eburneus: Der Kegelhütige Knollenblätterpilz hat gedrängte, freie Lamellen, einen zarten Ring und eine Scheide. Der Elfenbeinschneckling hat dicke, entfernte, herablaufende Lamellen und einen schleimigen Stiel ohne Ring und Scheide.
+  amanita-verna: Der Kegelhütige Knollenblätterpilz hat einen kegeligen Hut, einen faserschuppigen Stiel und erscheint ab Sommer. Der Frühlings-Knollenblätterpilz hat einen flacheren Hut, einen glatteren Stiel und kommt im Frühjahr. Beide sind tödlich giftig.

@@ -11,3 +11,8 @@ toxicity:
   onset: Usually 6–24 hours before vomiting and watery diarrhoea begin; the liver fails days later, after a seeming recovery. Call emergency services without waiting for symptoms.
 lookAlikes:
   agaricus-campestris: The destroying angel has white gills, white spores and a long, shaggy stem rising from a bag. The field mushroom is squat, with pink, then dark brown gills and a tapering base without a bag.
+  agaricus-arvensis: The destroying angel keeps white gills and has a bag at the base. The horse mushroom has a cogwheel ring, an aniseed smell, dark brown spores and no bag. Gill colour does not separate young buttons.
+  agaricus-bisporus: The destroying angel has white gills, white spores and a bagged bulb. The button mushroom has pinkish, then dark brown gills and a short stem without a bag.
+  coprinus-comatus: A young destroying angel can be as white and oval as a shaggy inkcap, but its cap is smooth and it rises from a bag. The inkcap has upturned scales, no bag, and gills that turn pink, then black.
+  hygrophorus-eburneus: The destroying angel has crowded, free gills, a fragile ring and a bag. The ivory woodwax has thick, widely spaced gills running down a slimy stem with neither ring nor bag.
+  amanita-verna: The destroying angel has a conical cap and shaggy stem and fruits from summer on. The fool's mushroom has a flatter cap and smoother stem and comes in spring. Both are deadly.

@@ -10,4 +10,7 @@ toxicity:
   effect: Das giftige Eiweiß Molybdophyllysin gilt als Ursache des heftigen Erbrechens und teils blutigen Durchfalls. Der Flüssigkeitsverlust kann zum Schock führen, vor allem bei Kindern.
   onset: Meist nach 30 Minuten bis 3 Stunden.
 lookAlikes:
+  chlorophyllum-rhacodes: Der Grünsporige Riesenschirmling hat grünes, der Safranschirmling weißes Sporenpulver. Beide haben ungenatterte Stiele und können röten; junge Exemplare sind nicht zuverlässig zu trennen.
   agaricus-campestris: Der Grünsporige Riesenschirmling ist hoch und schuppig, mit weißen, dann grünlichen Lamellen und grünen Sporen. Der Wiesenchampignon ist gedrungen, mit rosa, dann schokoladenbraunen Lamellen und braunen Sporen.
+  coprinus-comatus: Ein junger Grünsporiger Riesenschirmling hat einen kugeligen Hut, der flach aufschirmt und nie zerfließt. Der Schopftintling hat einen hohen, walzigen Hut, dessen Lamellen rosa werden und zu schwarzer Tinte zerfließen.
+  agaricus-arvensis: Der Grünsporige Riesenschirmling hat bräunliche Hutschuppen und reif graugrüne Lamellen. Der Schafchampignon hat einen fast glatten Hut, Anisgeruch und reif dunkelbraune Lamellen.

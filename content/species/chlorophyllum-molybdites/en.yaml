@@ -10,4 +10,7 @@ toxicity:
   effect: A toxic protein, molybdophyllysin, is thought to cause the violent vomiting and sometimes bloody diarrhoea. Fluid loss can lead to shock, above all in children.
   onset: Usually after 30 minutes to 3 hours.
 lookAlikes:
+  chlorophyllum-rhacodes: The false parasol drops green spores, the shaggy parasol white ones. Both have plain stems and can redden, so young specimens cannot be separated reliably.
   agaricus-campestris: The false parasol is tall and scaly, with white, then greenish gills and green spores. The field mushroom is squat, with pink, then chocolate gills and brown spores.
+  coprinus-comatus: A young false parasol has a round cap that opens flat and never dissolves. The shaggy inkcap has a tall, cylindrical cap whose gills turn pink, then melt into black ink.
+  agaricus-arvensis: The false parasol has brownish cap scales and gills that ripen grey-green. The horse mushroom has a nearly smooth cap, an aniseed smell and gills that ripen dark brown.

@@ -6,4 +6,5 @@ features:
   sporePrint: Weiß.
   flesh: Weiß, unter der Huthaut graulich, unveränderlich. Geruch schwach.
 habitat: In halb verborgenen Nestern in Bergwäldern mit Tanne, Fichte, Kiefer und Buche; im Süden auch bei Eiche und Edelkastanie.
-lookAlikes: {}
+lookAlikes:
+  tricholoma-pardinum: Der Märzschneckling erscheint im zeitigen Frühjahr, mit glattem Hut und dicken, entfernten Lamellen. Der Tigerritterling kommt im Spätsommer und Herbst, mit grauen Schuppen, ausgebuchteten Lamellen und Mehlgeruch.

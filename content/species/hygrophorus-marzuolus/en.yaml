@@ -6,4 +6,5 @@ features:
   sporePrint: White.
   flesh: White, greyish under the cap skin, unchanging. Faint smell.
 habitat: In half-buried clusters in upland woods of fir, spruce, pine and beech; in the south also with oak and chestnut.
-lookAlikes: {}
+lookAlikes:
+  tricholoma-pardinum: The March woodwax fruits in early spring and has a smooth cap and thick, widely spaced gills. The tiger knight comes in late summer and autumn, with grey scales, notched gills and a floury smell.

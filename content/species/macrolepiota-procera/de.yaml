@@ -12,4 +12,6 @@ toxicity:
 lookAlikes:
   chlorophyllum-molybdites: Der Parasol hat einen genatterten Stiel und weißes Sporenpulver. Der Grünsporige Riesenschirmling hat einen glatten Stiel und grünes Sporenpulver, doch seine Lamellen bleiben bis zur Reife weiß.
   lepiota-brunneoincarnata: Der Parasol wird breiter als 12 cm und hat einen dicken, verschiebbaren Ring. Der Fleischbraune Giftschirmling misst selten über 7 cm, ist weinrötlich getönt und trägt am kurzen Stiel nur eine feste wollige Zone.
+  lepiota-subincarnata: Der Parasol ist über 15 cm hoch, mit genattertem Stiel und verschiebbarem Ring. Der Fleischrosa Giftschirmling ist klein, rosabraun und hat höchstens eine schwache wollige Ringzone.
+  chlorophyllum-rhacodes: Der Parasol hat einen genatterten Stiel und weiß bleibendes Fleisch. Der Safranschirmling hat einen ungenatterten Stiel, struppigere Schuppen und im Schnitt orangerot anlaufendes Fleisch.
   amanita-phalloides: Der Parasol hat einen trockenen, braunschuppigen Hut, einen verschiebbaren Ring und keine Scheide. Der Grüne Knollenblätterpilz, der auch blass oder bräunlich sein kann, hat einen glatten Hut, einen festen hängenden Ring und eine Scheide um die Knolle.

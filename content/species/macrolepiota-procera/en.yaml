@@ -12,4 +12,6 @@ toxicity:
 lookAlikes:
   chlorophyllum-molybdites: The parasol has a snakeskin stem and white spores. The false parasol has a smooth stem and green spores, although its gills stay white until it is mature.
   lepiota-brunneoincarnata: The parasol opens wider than 12 cm and has a thick ring that slides. The deadly dapperling rarely exceeds 7 cm, has wine-pink tints and only a fixed woolly band on its short stem.
+  lepiota-subincarnata: The parasol is over 15 cm tall, with a snakeskin stem and a sliding ring. The fatal dapperling is a small, pinkish-brown mushroom with no more than a faint woolly ring zone.
+  chlorophyllum-rhacodes: The parasol has a snakeskin stem and flesh that stays white. The shaggy parasol has a plain stem, shaggier scales and flesh that turns orange-red when cut.
   amanita-phalloides: The parasol has a dry, brown-scaled cap, a sliding ring and no bag. The death cap, which can be pale or brownish, has a smooth cap, a fixed hanging ring and a bag around its bulb.

@@ -1,0 +1,27 @@
+latinName: Tricholoma portentosum
+synonyms: [Agaricus portentosus, Gyrophila portentosa]
+edibility: edible
+cautions: []
+commonNames:
+  en: [Charbonnier, Sooty head, Streaked tricholoma]
+  de: [Schwarzfaseriger Ritterling, Rußkopf, Schneeritterling]
+  fr: [Tricholome prétentieux, Charbonnier]
+  es: [Capuchina]
+  it: [Cicalotto, Tricoloma portentoso]
+  pl: [Gąska niekształtna, Gąska siwa]
+regions:
+  [northernEurope, centralEurope, southernEurope, easternNorthAmerica, westernNorthAmerica, asia]
+hostTrees: [pine, spruce]
+underside: gills
+seasonMonths: [10, 11, 12]
+forestTypes: [coniferous, mixed]
+supportedForSearch: true
+rainWindowDays: 28
+minRainMm: 110
+tempMinC: 4
+tempMaxC: 9
+humidityMinPct: 90
+frostTolerant: true
+requirementsBasis:
+  kind: estimate
+  note: Estimated from its fruiting in cold, wet pine woods around the first frosts.
