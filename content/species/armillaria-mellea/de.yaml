@@ -12,4 +12,5 @@ toxicity:
 lookAlikes:
   galerina-marginata: Der Gifthäubling ist kleiner und hat einen kahlen Hut, einen flüchtigen Ring und rostbraune Sporen. Der Hallimasch hat feine Hutschüppchen, einen dicken wattigen Ring und weiße Sporen. Beide können am selben Stumpf wachsen.
   hypholoma-fasciculare: Der Grünblättrige Schwefelkopf hat einen glatten Hut, grünliche Lamellen, keinen echten Ring und purpurbraune Sporen. Der Hallimasch hat einen feinschuppigen Hut, weißliche Lamellen, einen dicken Ring und weiße Sporen.
+  gymnopilus-junonius: Der Beringte Flämmling hat gelbes Fleisch und rostorange Sporen, die Lamellen und Ring färben. Der Hallimasch hat weißliches Fleisch und weiße Sporen.
   omphalotus-illudens: Der Leuchtende Ölbaumpilz ist durchgehend orange und hat keinen Ring. Der Hallimasch hat weißliche Lamellen, helles Fleisch und einen dicken Ring.

@@ -12,4 +12,5 @@ toxicity:
 lookAlikes:
   galerina-marginata: The funeral bell is smaller, with a bald cap, a flimsy ring and rust-brown spores. Honey fungus has tiny cap scales, a thick cottony ring and white spores. They can share a stump.
   hypholoma-fasciculare: The sulphur tuft has a smooth cap, greenish gills, no true ring and purple-brown spores. Honey fungus has a finely scaly cap, whitish gills, a thick ring and white spores.
+  gymnopilus-junonius: The spectacular rustgill has yellow flesh, and rusty orange spores that stain its gills and ring. Honey fungus has whitish flesh and white spores.
   omphalotus-illudens: The eastern jack-o'-lantern is orange throughout and has no ring. Honey fungus has whitish gills and flesh and a thick ring.

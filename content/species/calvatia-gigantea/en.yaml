@@ -12,4 +12,5 @@ toxicity:
 lookAlikes:
   amanita-phalloides: A death cap egg can pass for a very small giant puffball, but a lengthwise cut shows a cap, gills and stem. The giant puffball is uniform inside and grows far larger than a fist.
   amanita-virosa: A destroying angel egg is no bigger than a hen's egg and holds the white outline of a mushroom. The giant puffball has no inner outline at any size.
+  amanita-bisporigera: An eastern destroying angel button shows developing gills and a stem when cut from top to bottom. A young giant puffball is featureless inside.
   scleroderma-citrinum: The common earthball is small, hard, yellowish and scaly, and purple-black inside. The giant puffball is smooth, white and thin-skinned, and white inside when young.

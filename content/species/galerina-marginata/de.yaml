@@ -9,4 +9,5 @@ habitat: Einzeln oder büschelig an morschem Nadel- und Laubholz, auf Holzhäcks
 toxicity:
   effect: Amatoxine zerstören die Leber und können töten. Kochen, Trocknen und Einfrieren beseitigen sie nicht.
   onset: Brechdurchfälle nach 6–24 Stunden, dann scheinbare Besserung und nach 2–4 Tagen Leberversagen. Hol Hilfe, bevor Beschwerden auftreten.
-lookAlikes: {}
+lookAlikes:
+  psilocybe-semilanceata: Der Gifthäubling hat rostbraune Sporen, einen gewölbten Hut und meist eine Ringzone und wächst an Holz, das auch vergraben sein kann. Der Spitzkegelige Kahlkopf hat purpurschwarze Sporen, einen spitzen Hut und keinen Ring und wächst auf Weiden.

@@ -9,4 +9,5 @@ habitat: Singly or in tufts on rotten conifer and broadleaf wood, on wood chips,
 toxicity:
   effect: Amatoxins destroy the liver and can kill. Cooking, drying and freezing do not remove them.
   onset: Vomiting and diarrhoea after 6–24 hours, then a false recovery, with liver failure after 2–4 days. Call for help before symptoms start.
-lookAlikes: {}
+lookAlikes:
+  psilocybe-semilanceata: The funeral bell has rust-brown spores, a domed cap and usually a ring zone, and grows from wood, which may be buried. The liberty cap has purple-black spores, a pointed cap and no ring, and grows in pasture.
