@@ -30,3 +30,8 @@ function isInsideRing(ring: Coordinates[], point: Coordinates): boolean {
   });
   return crossedEdges.length % 2 === 1;
 }
+
+/** Size of `outline` in a JSON reply. Polylines are ASCII, so characters equal bytes. */
+export function measureOutlineBytes(outline: EncodedOutline): number {
+  return JSON.stringify(outline).length;
+}

@@ -1,0 +1,103 @@
+import {
+  area,
+  areaPaths,
+  FillRule,
+  getBounds,
+  stripDuplicates,
+  union,
+  type Path64,
+} from 'clipper2-ts';
+
+import type { SkipReason } from '../importReport';
+import { isRecord } from '../input/jsonRecords';
+import { comparePoints, UNITS_PER_DEGREE, unitePolygons, type Polygon } from './polygon';
+
+type Position = [lon: number, lat: number];
+type SkipListener = (reason: SkipReason) => void;
+
+/** Bounds the number of grid pieces that one polygon can produce. */
+const MAX_SPAN_UNITS = 10 * UNITS_PER_DEGREE;
+/** A self-intersection that changes a ring's area by less than this fraction is repaired. */
+const MAX_AREA_ERROR = 0.05;
+
+/** Converts an untrusted GeoJSON geometry to valid polygons, and reports each part that it skips. */
+export function parsePolygons(geometry: unknown, onSkip: SkipListener): Polygon[] {
+  return listPolygonCoordinates(geometry).flatMap((rings) => parsePolygon(rings, onSkip));
+}
+
+function listPolygonCoordinates(geometry: unknown): unknown[] {
+  if (!isRecord(geometry)) return [];
+  const { type, coordinates, geometries } = geometry;
+  if (type === 'Polygon') return [coordinates];
+  if (type === 'MultiPolygon' && Array.isArray(coordinates)) return coordinates;
+  return Array.isArray(geometries) ? geometries.flatMap(listPolygonCoordinates) : [];
+}
+
+/** Returns null when `geometry` has at least one polygon. */
+export function getNonPolygonReason(geometry: unknown): SkipReason | null {
+  if (listPolygonCoordinates(geometry).length > 0) return null;
+  const type = isRecord(geometry) ? geometry.type : null;
+  if (type === 'Point' || type === 'MultiPoint') return 'point';
+  return type === 'LineString' || type === 'MultiLineString' ? 'line' : 'noGeometry';
+}
+
+function parsePolygon(rings: unknown, onSkip: SkipListener): Polygon[] {
+  const [outerPositions, ...holePositions]: unknown[] = Array.isArray(rings) ? rings : [];
+  const outerRing = parseRing(outerPositions);
+  if (typeof outerRing === 'string') {
+    onSkip(outerRing);
+    return [];
+  }
+  const polygon = [outerRing];
+  for (const positions of holePositions) {
+    const hole = parseRing(positions, outerRing[0].x / UNITS_PER_DEGREE);
+    if (typeof hole === 'string') onSkip('brokenHole');
+    else polygon.push(hole.reverse());
+  }
+  const repaired = unitePolygons([polygon]);
+  if (repaired.length === 0) onSkip('brokenRing');
+  return repaired.map((part) => part.map(rotateToWesternmostVertex));
+}
+
+/** Returns an open counter-clockwise ring, whichever winding and start vertex the source used. */
+function parseRing(positions: unknown, referenceLon?: number): Path64 | SkipReason {
+  if (!Array.isArray(positions) || positions.length < 4 || !positions.every(isPosition)) {
+    return 'brokenRing';
+  }
+  if (positions.some(([lon, lat]) => Math.abs(lon) > 360 || Math.abs(lat) > 90))
+    return 'outOfRange';
+
+  const points = unwrapPositions(positions, referenceLon);
+  if (comparePoints(points[0], points[points.length - 1]) !== 0) return 'brokenRing';
+  const { left, top, right, bottom } = getBounds(points);
+  if (Math.max(right - left, bottom - top) > MAX_SPAN_UNITS) return 'oversized';
+
+  const ring = stripDuplicates(points, true);
+  const signedArea = area(ring);
+  const areaError = Math.abs(areaPaths(union([ring], FillRule.NonZero)) - Math.abs(signedArea));
+  if (areaError >= Math.abs(signedArea) * MAX_AREA_ERROR) return 'brokenRing';
+  return rotateToWesternmostVertex(signedArea > 0 ? ring : ring.reverse());
+}
+
+function isPosition(value: unknown): value is Position {
+  return Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
+}
+
+/** A ring that crosses the antimeridian continues past 180° instead of jumping to -180°. */
+function unwrapPositions(
+  positions: Position[],
+  referenceLon = positions.reduce((maxLon, [lon]) => Math.max(maxLon, lon), -Infinity),
+): Path64 {
+  return positions.map(([lon, lat]) => ({
+    x: Math.round((lon + 360 * Math.round((referenceLon - lon) / 360)) * UNITS_PER_DEGREE),
+    y: Math.round(lat * UNITS_PER_DEGREE),
+  }));
+}
+
+function rotateToWesternmostVertex(ring: Path64): Path64 {
+  const startIndex = ring.reduce(
+    (minIndex, point, index) => (comparePoints(point, ring[minIndex]) < 0 ? index : minIndex),
+    0,
+  );
+  return [...ring.slice(startIndex), ...ring.slice(0, startIndex)];
+}
