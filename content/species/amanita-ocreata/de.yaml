@@ -12,3 +12,4 @@ toxicity:
 lookAlikes:
   agaricus-arvensis: Der Westamerikanische Knollenblätterpilz hat weiße Sporen, einen dünnen Ring und eine verborgene Scheide. Der Schafchampignon hat dunkelbraune Sporen, einen dicken Zahnradring, Anisgeruch und keine Scheide.
   agaricus-bisporus: Der Westamerikanische Knollenblätterpilz behält weiße Lamellen und steckt in einer Scheide. Der Zuchtchampignon hat erst rosa, dann dunkelbraune Lamellen und keine Scheide.
+  calvatia-gigantea: Im Längsschnitt zeigt das Ei des Westamerikanischen Knollenblätterpilzes den Umriss von Hut, Lamellen und Stiel. Ein junger Riesenbovist ist innen strukturlos.

@@ -1,4 +1,4 @@
-description: A sturdy white amanita of the Pacific coast that fruits in winter and spring. It closely resembles other pale spring amanitas and has killed people who knew those well.
+description: A sturdy white amanita of the Pacific coast that fruits in winter and spring. It closely resembles other pale spring amanitas and is a deadly risk even to experienced collectors.
 features:
   cap: 5–12 cm, white, often buff or pinkish at the centre; smooth, with a margin that is normally ungrooved.
   gills: White, crowded, free or narrowly attached.
@@ -12,3 +12,4 @@ toxicity:
 lookAlikes:
   agaricus-arvensis: The western destroying angel has white spores, a thin ring and a buried bag. The horse mushroom has dark brown spores, a thick cogwheel ring, an aniseed smell and no bag.
   agaricus-bisporus: The western destroying angel keeps white gills and rises from a bag. The button mushroom has gills that turn from pinkish to dark brown, and no bag.
+  calvatia-gigantea: Cut from top to bottom, the egg of the western destroying angel shows the outline of a cap, gills and stem. A young giant puffball has no inner structure.

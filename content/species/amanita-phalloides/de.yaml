@@ -8,7 +8,7 @@ features:
 habitat: Bei Eichen, Buchen und anderen Laubbäumen in Wäldern, Parks und Gärten, seltener bei Nadelbäumen. Nach Nordamerika und auf die Südhalbkugel verschleppt; in Kalifornien auch den Winter über.
 toxicity:
   effect: Amatoxine zerstören die Leber und schädigen die Nieren. Ein halber Hut kann einen Erwachsenen töten; Kochen, Trocknen oder Einfrieren beseitigt das Gift nicht.
-  onset: Heftige Brechdurchfälle meist nach 6–24 Stunden. Auf eine trügerische Besserung folgt am zweiten bis vierten Tag Leberversagen. Wähle den Notruf, ohne auf Symptome zu warten.
+  onset: Heftige Brechdurchfälle meist nach 6–24 Stunden, gelegentlich früher oder später. Auf eine trügerische Besserung folgt am zweiten bis vierten Tag Leberversagen. Wähle den Notruf, ohne auf Symptome zu warten.
 lookAlikes:
   agaricus-campestris: Der Grüne Knollenblätterpilz behält weiße Lamellen, hat weißes Sporenpulver und eine Scheide; er kann weiß sein und in Baumnähe im Rasen stehen. Der Wiesenchampignon hat rosa, dann schokoladenbraune Lamellen, braunes Sporenpulver und keine Scheide.
   agaricus-arvensis: Blasse Grüne Knollenblätterpilze haben weiße Lamellen, weißes Sporenpulver und eine Scheide. Der Schafchampignon hat keine Scheide, riecht nach Anis und sport dunkelbraun, doch jung sind seine Lamellen fast weiß.

@@ -8,7 +8,7 @@ features:
 habitat: With oak, beech and other broadleaf trees in woods, parks and gardens, less often with conifers. Introduced to North America and the southern hemisphere; in California it fruits through the winter.
 toxicity:
   effect: Amatoxins destroy the liver and damage the kidneys. Half a cap can kill an adult, and cooking, drying or freezing does not remove the poison.
-  onset: Violent vomiting and diarrhoea usually after 6–24 hours. A false recovery follows, then liver failure from the second to the fourth day. Call emergency services without waiting for symptoms.
+  onset: Violent vomiting and diarrhoea usually after 6–24 hours, occasionally sooner or later. A false recovery follows, then liver failure from the second to the fourth day. Call emergency services without waiting for symptoms.
 lookAlikes:
   agaricus-campestris: The death cap keeps white gills, drops white spores and stands in a bag; it can be white and grow on lawns near trees. The field mushroom has pink, then chocolate gills, brown spores and no bag.
   agaricus-arvensis: Pale death caps have white gills, white spores and a bag at the base. The horse mushroom has no bag, smells of aniseed and drops dark brown spores, but its gills are nearly white in the button stage.

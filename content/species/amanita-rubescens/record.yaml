@@ -17,10 +17,10 @@ seasonMonths: [6, 7, 8, 9, 10]
 forestTypes: [coniferous, deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 18
-minRainMm: 60
+minRainMm: 65
 tempMinC: 12
 tempMaxC: 18
-humidityMinPct: 80
+humidityMinPct: 81
 frostTolerant: false
 requirementsBasis:
   kind: estimate

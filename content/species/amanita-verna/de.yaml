@@ -11,3 +11,4 @@ toxicity:
   onset: Meist 6–24 Stunden bis zu schwerem Brechdurchfall; binnen Tagen folgt Leberversagen. Wähle den Notruf, ohne auf Symptome zu warten.
 lookAlikes:
   agaricus-arvensis: Der Frühlings-Knollenblätterpilz hat weiße Lamellen und Sporen und eine bescheidete Knolle. Der Schafchampignon riecht nach Anis und hat keine Scheide; seine blassen Lamellen reifen dunkelbraun.
+  lycoperdon-perlatum: Das Ei des Frühlings-Knollenblätterpilzes ist glatt und zeigt im Längsschnitt die Anlage von Hut, Lamellen und Stiel. Der Flaschenstäubling ist feinstachelig und hat innen keinen solchen Umriss.

@@ -11,3 +11,4 @@ toxicity:
   onset: Usually 6–24 hours until severe vomiting and diarrhoea; liver failure follows within days. Call emergency services without waiting for symptoms.
 lookAlikes:
   agaricus-arvensis: The fool's mushroom has white gills and spores and a bagged bulb. The horse mushroom smells of aniseed and has no bag, and its pale gills ripen dark brown.
+  lycoperdon-perlatum: The egg of the fool's mushroom is smooth and holds a tiny cap, gills and stem, seen when it is cut lengthwise. The common puffball is finely spiny and has no such outline inside.

@@ -13,3 +13,4 @@ lookAlikes:
   marasmius-oreades: The fool's funnel has a frosted, flat or sunken cap and crowded gills joined broadly to the stem. The fairy ring champignon has a tan cap with a bump, widely spaced, almost free gills and a very tough stem.
   clitopilus-prunulus: The fool's funnel has white spores, elastic flesh and gills that barely run down the stem. The miller has pink spores, crumbly flesh and gills that run far down and turn pink. Both can smell of flour, and young ones are nearly identical.
   hygrophorus-eburneus: The fool's funnel is dry and frosted, with thin, crowded gills. The ivory woodwax is slimy on cap and stem, with thick, widely spaced gills.
+  pleurotus-ostreatus: The fool's funnel is small and thin, with a central stem, and grows in turf. The oyster mushroom forms fleshy, overlapping shelves on wood, with a short side stem or none.

@@ -17,7 +17,7 @@ seasonMonths: [7, 8, 9, 10]
 forestTypes: [coniferous, deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 22
-minRainMm: 72
+minRainMm: 78
 tempMinC: 11
 tempMaxC: 16
 humidityMinPct: 80

@@ -8,5 +8,7 @@ features:
 habitat: Auf trockenem, saurem Boden unter Eichen, Buchen und Edelkastanien, gelegentlich Kiefern.
 toxicity:
   effect: Orellanin zerstört die Nieren, oft dauerhaft und mitunter tödlich. Es übersteht Kochen, Trocknen und Einfrieren.
-  onset: Magenbeschwerden können nach etwa einem Tag auftreten; starker Durst, Flankenschmerz und Nierenversagen folgen nach 2–20 Tagen. Wähle den Notruf, ohne auf Symptome zu warten.
-lookAlikes: {}
+  onset: Magenbeschwerden können nach etwa einem Tag auftreten; starker Durst, Flankenschmerz und Nierenversagen folgen nach 2 Tagen bis 3 Wochen. Wähle den Notruf, ohne auf Symptome zu warten.
+lookAlikes:
+  armillaria-mellea: Der Orangefuchsige Raukopf wächst am Boden und hat rostfarbene Lamellen, rostbraune Sporen und keinen Ring. Der Hallimasch wächst büschelig an Holz oder verborgenen Wurzeln und hat einen dicken Ring und weißliche Sporen.
+  craterellus-tubaeformis: Der Orangefuchsige Raukopf hat einen filzigen Hut, breite rostfarbene Lamellen und einen vollen Stiel. Der Trompetenpfifferling hat einen durchbohrten Hut, grauliche, gegabelte Leisten und einen hohlen Stiel.

@@ -8,5 +8,7 @@ features:
 habitat: On dry, acid soil under oak, beech and chestnut, occasionally pine.
 toxicity:
   effect: Orellanine destroys the kidneys, often permanently and sometimes fatally. It withstands cooking, drying and freezing.
-  onset: Stomach upset may come after a day or so; intense thirst, back pain and kidney failure follow after 2–20 days. Call emergency services without waiting for symptoms.
-lookAlikes: {}
+  onset: Stomach upset may come after a day or so; intense thirst, back pain and kidney failure follow after 2 days to 3 weeks. Call emergency services without waiting for symptoms.
+lookAlikes:
+  armillaria-mellea: The fool's webcap grows on soil and has rusty gills, rust-brown spores and no ring. Honey fungus grows in tufts from wood or buried roots and has a thick ring and whitish spores.
+  craterellus-tubaeformis: The fool's webcap has a felted cap, broad rusty gills and a solid stem. The winter chanterelle has a hole in its cap, greyish forked ridges and a hollow stem.

@@ -8,6 +8,6 @@ features:
 habitat: Auf nassem, saurem Boden unter Fichten und Kiefern, zwischen Torfmoos und Heidelbeeren.
 toxicity:
   effect: Orellanin verursacht Nierenversagen, das tödlich enden oder lebenslange Dialyse oder eine Transplantation nötig machen kann. Kochen und Trocknen zerstören es nicht.
-  onset: 'Sehr spät: Übelkeit kann nach etwa einem Tag einsetzen, Durst, Flankenschmerz und Nierenversagen erst nach 2–20 Tagen. Wähle den Notruf, ohne auf Symptome zu warten.'
+  onset: 'Sehr spät: Übelkeit kann nach etwa einem Tag einsetzen, Durst, Flankenschmerz und Nierenversagen erst nach 2 Tagen bis 3 Wochen. Wähle den Notruf, ohne auf Symptome zu warten.'
 lookAlikes:
   cortinarius-orellanus: Der Spitzgebuckelte Raukopf hat einen spitzen Hut, einen gelb gegürtelten Stiel und bevorzugt nasse Nadelwälder. Der Orangefuchsige Raukopf hat einen stumpferen Hut, einen ungegürtelten Stiel und bevorzugt warme Laubwälder. Beide zerstören die Nieren.

@@ -8,6 +8,6 @@ features:
 habitat: On wet, acid soil under spruce and pine, among bog moss and bilberry.
 toxicity:
   effect: Orellanine causes kidney failure that can be fatal or need lifelong dialysis or a transplant. Cooking and drying do not destroy it.
-  onset: 'Very late: nausea may start after a day or so, but thirst, back pain and kidney failure take 2–20 days. Call emergency services without waiting for symptoms.'
+  onset: 'Very late: nausea may start after a day or so, but thirst, back pain and kidney failure take 2 days to 3 weeks. Call emergency services without waiting for symptoms.'
 lookAlikes:
   cortinarius-orellanus: The deadly webcap has a pointed cap and a yellow-banded stem and favours wet conifer woods. The fool's webcap has a blunter cap and an unbanded stem and favours warm broadleaf woods. Both destroy the kidneys.

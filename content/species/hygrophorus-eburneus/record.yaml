@@ -17,9 +17,9 @@ seasonMonths: [9, 10, 11]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 26
-minRainMm: 85
-tempMinC: 8
-tempMaxC: 12
+minRainMm: 100
+tempMinC: 9
+tempMaxC: 13
 humidityMinPct: 86
 frostTolerant: false
 requirementsBasis:

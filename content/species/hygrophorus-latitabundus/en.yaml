@@ -7,5 +7,5 @@ features:
   flesh: White and firm, unchanging. Faintly aromatic smell.
 habitat: In grassy pine woods on limestone, often in groups.
 lookAlikes:
-  tricholoma-pardinum: The slimy pine woodwax has a smooth, slimy cap and stem and widely spaced gills running down the stem. The tiger knight is dry and scaly, with notched gills and a floury smell.
-  amanita-phalloides: The slimy pine woodwax has thick gills joined to a slimy stem that narrows at the base. An olive-brown death cap has free, crowded gills, a skirt-like ring and a bagged bulb.
+  tricholoma-pardinum: The ebony woodwax has a smooth, slimy cap and stem and widely spaced gills running down the stem. The tiger knight is dry and scaly, with notched gills and a floury smell.
+  amanita-phalloides: The ebony woodwax has thick gills joined to a slimy stem that narrows at the base. An olive-brown death cap has free, crowded gills, a skirt-like ring and a bagged bulb.

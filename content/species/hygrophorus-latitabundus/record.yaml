@@ -3,7 +3,7 @@ synonyms: [Hygrophorus limacinus]
 edibility: edible
 cautions: []
 commonNames:
-  en: [Slimy pine woodwax]
+  en: [Ebony woodwax]
   de: [Großer Kiefernschneckling]
   fr: [Hygrophore limace]
   es: [Llanega negra, Babosa, Mocosa negra]
@@ -14,10 +14,10 @@ seasonMonths: [10, 11, 12]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 28
-minRainMm: 90
-tempMinC: 7
-tempMaxC: 12
-humidityMinPct: 85
+minRainMm: 105
+tempMinC: 9
+tempMaxC: 13
+humidityMinPct: 86
 frostTolerant: false
 requirementsBasis:
   kind: estimate

@@ -19,7 +19,7 @@ rainWindowDays: 30
 minRainMm: 80
 tempMinC: 4
 tempMaxC: 9
-humidityMinPct: 80
+humidityMinPct: 77
 frostTolerant: true
 requirementsBasis:
   kind: estimate

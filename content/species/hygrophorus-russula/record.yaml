@@ -16,10 +16,10 @@ seasonMonths: [9, 10, 11, 12]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 26
-minRainMm: 80
-tempMinC: 9
+minRainMm: 95
+tempMinC: 10
 tempMaxC: 15
-humidityMinPct: 82
+humidityMinPct: 84
 frostTolerant: false
 requirementsBasis:
   kind: estimate

@@ -19,7 +19,7 @@ rainWindowDays: 18
 minRainMm: 65
 tempMinC: 9
 tempMaxC: 14
-humidityMinPct: 86
+humidityMinPct: 84
 frostTolerant: false
 requirementsBasis:
   kind: estimate

@@ -25,10 +25,10 @@ seasonMonths: [9, 10, 11, 12]
 forestTypes: [coniferous, deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 24
-minRainMm: 85
-tempMinC: 5
-tempMaxC: 10
-humidityMinPct: 87
+minRainMm: 95
+tempMinC: 7
+tempMaxC: 11
+humidityMinPct: 86
 frostTolerant: true
 requirementsBasis:
   kind: estimate

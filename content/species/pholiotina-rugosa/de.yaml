@@ -12,3 +12,4 @@ toxicity:
 lookAlikes:
   psilocybe-semilanceata: Der Runzelige Glockenschüppling hat rostbraune Lamellen und Sporen und einen Ring, der abfallen kann. Der Spitzkegelige Kahlkopf hat eine Hutpapille, purpurbraune Sporen und keinen Ring. Beide sind giftig, der Glockenschüppling kann töten.
   marasmius-oreades: Der Runzelige Glockenschüppling hat rostbraune Lamellen und Sporen und einen brüchigen, beringten Stiel. Der Nelkenschwindling hat cremefarbene Lamellen, weiße Sporen und einen zähen, ringlosen Stiel.
+  galerina-marginata: Der Runzelige Glockenschüppling hat einen dicken, gerieften, losen Ring. Der Gifthäubling ist meist größer, mit dünnem, vergänglichem Ring und silbrig überfasertem Stiel. Beide wachsen auf Holzhäcksel und sind tödlich giftig.

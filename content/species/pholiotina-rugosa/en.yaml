@@ -12,3 +12,4 @@ toxicity:
 lookAlikes:
   psilocybe-semilanceata: The wrinkled conecap has rusty gills and spores and a ring that can fall off. The liberty cap has a nipple-tipped cap, purple-brown spores and no ring. Both are poisonous, and the conecap can kill.
   marasmius-oreades: The wrinkled conecap has rusty gills and spores and a fragile, ringed stem. The fairy ring champignon has cream gills, white spores and a tough, ringless stem.
+  galerina-marginata: The wrinkled conecap has a thick, grooved, loose ring. The funeral bell is usually larger, with a thin, collapsing ring and silvery fibres on the stem. Both grow on woodchip, and both are deadly.

@@ -7,5 +7,5 @@ features:
   flesh: White, hard and brittle, neither reddening nor blackening. Faint smell.
 habitat: Half buried in conifer and mixed forest across North America, most abundant in the west.
 lookAlikes:
-  russula-subnigricans: The short-stemmed brittlegill has crowded gills and flesh that stays white. The rank brittlegill has a greyer cap, thick, widely spaced gills and flesh that slowly turns red.
+  russula-subnigricans: The short-stemmed brittlegill has crowded gills and flesh that stays white. The rank russula has a greyer cap, thick, widely spaced gills and flesh that slowly turns red.
   tricholoma-murrillianum: The short-stemmed brittlegill has no ring, snaps like chalk and has little smell. The western matsutake has a sheathing ring, stringy flesh and a cinnamon smell.

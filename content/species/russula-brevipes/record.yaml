@@ -14,10 +14,10 @@ seasonMonths: [7, 8, 9, 10, 11]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 24
-minRainMm: 75
+minRainMm: 85
 tempMinC: 10
 tempMaxC: 16
-humidityMinPct: 80
+humidityMinPct: 81
 frostTolerant: false
 requirementsBasis:
   kind: estimate

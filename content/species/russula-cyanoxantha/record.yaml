@@ -17,10 +17,10 @@ seasonMonths: [6, 7, 8, 9, 10]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 18
-minRainMm: 60
+minRainMm: 65
 tempMinC: 13
 tempMaxC: 18
-humidityMinPct: 79
+humidityMinPct: 80
 frostTolerant: false
 requirementsBasis:
   kind: estimate

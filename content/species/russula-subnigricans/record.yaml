@@ -3,7 +3,7 @@ synonyms: []
 edibility: deadly
 cautions: []
 commonNames:
-  en: [Rank brittlegill, Rank russula, Nisekurohatsu]
+  en: [Rank russula, Nisekurohatsu]
   de: [Asiatischer Gifttäubling]
 regions: [easternNorthAmerica, asia]
 hostTrees: [oak, chestnut]

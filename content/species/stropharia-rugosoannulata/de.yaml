@@ -12,3 +12,4 @@ toxicity:
 lookAlikes:
   amanita-pantherina: Der Riesenträuschling hat angewachsene, violettgraue Lamellen, dunkle Sporen und Myzelstränge an der Basis. Der Pantherpilz hat freie weiße Lamellen, weiße Sporen und eine gerandete Knolle.
   cortinarius-orellanus: Der Riesenträuschling hat einen weißen Stiel mit dickem Ring, violettgraue Lamellen und purpurschwarze Sporen. Der Orangefuchsige Raukopf hat einen gelblichen, ringlosen Stiel und rostbraune Lamellen und Sporen.
+  galerina-marginata: Der Riesenträuschling ist kräftig, mit weißem Stiel, violettgrauen Lamellen und purpurschwarzen Sporen. Der Gifthäubling, der im selben Häckselbeet erscheinen kann, ist klein und dünnstielig, mit ockerfarbenen Lamellen und rostbraunen Sporen.

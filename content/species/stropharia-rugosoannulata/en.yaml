@@ -12,3 +12,4 @@ toxicity:
 lookAlikes:
   amanita-pantherina: The wine cap has attached, violet-grey gills, dark spores and cords at the stem base. The panther cap has free white gills, white spores and a collared bulb.
   cortinarius-orellanus: The wine cap has a white stem with a thick ring, violet-grey gills and purple-black spores. The fool's webcap has a yellowish, ringless stem and rusty gills and spores.
+  galerina-marginata: The wine cap is stout, with a white stem, violet-grey gills and purple-black spores. The funeral bell, which can come up in the same woodchip bed, is small and thin-stemmed, with ochre gills and rusty spores.

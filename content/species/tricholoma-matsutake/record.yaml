@@ -16,10 +16,10 @@ seasonMonths: [8, 9, 10]
 forestTypes: [coniferous]
 supportedForSearch: true
 rainWindowDays: 30
-minRainMm: 100
-tempMinC: 9
+minRainMm: 115
+tempMinC: 10
 tempMaxC: 15
-humidityMinPct: 82
+humidityMinPct: 84
 frostTolerant: false
 requirementsBasis:
   kind: estimate

@@ -13,10 +13,10 @@ seasonMonths: [9, 10, 11, 12]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 30
-minRainMm: 100
-tempMinC: 6
+minRainMm: 125
+tempMinC: 7
 tempMaxC: 12
-humidityMinPct: 84
+humidityMinPct: 85
 frostTolerant: false
 requirementsBasis:
   kind: estimate

@@ -17,10 +17,10 @@ seasonMonths: [10, 11, 12]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 28
-minRainMm: 110
-tempMinC: 4
-tempMaxC: 9
-humidityMinPct: 90
+minRainMm: 115
+tempMinC: 6
+tempMaxC: 10
+humidityMinPct: 89
 frostTolerant: true
 requirementsBasis:
   kind: estimate

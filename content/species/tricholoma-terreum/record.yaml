@@ -1,6 +1,6 @@
 latinName: Tricholoma terreum
 synonyms: [Tricholoma myomyces, Agaricus terreus]
-edibility: unknown
+edibility: toxic
 cautions: []
 commonNames:
   en: [Grey knight, Mouse tricholoma]
