@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { doc, getDoc, updateDoc } from 'firebase/firestore/lite';
+import { doc, getDoc, setLogLevel, updateDoc } from 'firebase/firestore/lite';
 
 import { createPhotoPath, isUuid } from '@/domain/media/photoPath';
 import { createGuestClient, createSignedInClient } from '@/test/support/emulatorClient';
@@ -21,6 +21,8 @@ function getRecordReference(client) {
 }
 
 beforeAll(async () => {
+  // The SDK logs every denied request.
+  setLogLevel('silent');
   [owner, otherUser] = await Promise.all([createSignedInClient(), createSignedInClient()]);
   photos = await Promise.all([createScenarioPhoto('deathCap'), createScenarioPhoto('deathCap')]);
   photoKeys = photos.map(createPhotoKey);
