@@ -3,7 +3,8 @@ import { DAY_MS } from '@/domain/time/clock';
 
 import { hashIntegers, sampleNoise } from './noise';
 
-const SEEDS = { wetness: 1, elevation: 2, front: 3, airMass: 4, shower: 5 };
+/** Selected for varied October scores around the sample woods. */
+const SEEDS = { wetness: 5991, elevation: 5992, front: 5993, airMass: 5994, shower: 5995 };
 const DAYS_PER_YEAR = 365.2425;
 /** 20 July, counted from 1 January. */
 const WARMEST_NORTHERN_DAY = 200;
