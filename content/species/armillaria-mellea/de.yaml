@@ -14,3 +14,4 @@ lookAlikes:
   hypholoma-fasciculare: Der Grünblättrige Schwefelkopf hat einen glatten Hut, grünliche Lamellen, keinen echten Ring und purpurbraune Sporen. Der Hallimasch hat einen feinschuppigen Hut, weißliche Lamellen, einen dicken Ring und weiße Sporen.
   gymnopilus-junonius: Der Beringte Flämmling hat gelbes Fleisch und rostorange Sporen, die Lamellen und Ring färben. Der Hallimasch hat weißliches Fleisch und weiße Sporen.
   omphalotus-illudens: Der Leuchtende Ölbaumpilz ist durchgehend orange und hat keinen Ring. Der Hallimasch hat weißliche Lamellen, helles Fleisch und einen dicken Ring.
+  omphalotus-olearius: Der Ölbaumtrichterling hat oranges Fleisch und orange Lamellen, die weit am ringlosen Stiel herablaufen. Der Hallimasch hat weißliches Fleisch, helle Lamellen und einen dicken Ring.

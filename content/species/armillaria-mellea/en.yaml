@@ -14,3 +14,4 @@ lookAlikes:
   hypholoma-fasciculare: The sulphur tuft has a smooth cap, greenish gills, no true ring and purple-brown spores. Honey fungus has a finely scaly cap, whitish gills, a thick ring and white spores.
   gymnopilus-junonius: The spectacular rustgill has yellow flesh, and rusty orange spores that stain its gills and ring. Honey fungus has whitish flesh and white spores.
   omphalotus-illudens: The eastern jack-o'-lantern is orange throughout and has no ring. Honey fungus has whitish gills and flesh and a thick ring.
+  omphalotus-olearius: The jack-o'-lantern has orange flesh and orange gills running far down a ringless stem. Honey fungus has whitish flesh and gills and a thick ring.

@@ -17,11 +17,11 @@ seasonMonths: [9, 10, 11]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 21
-minRainMm: 60
+minRainMm: 80
 tempMinC: 9
 tempMaxC: 13
 humidityMinPct: 85
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its mass fruiting once moist soil cools in autumn.
+  note: Estimated from its mass fruiting once moist soil cools in autumn. Adjusted by replay over German weather records.

@@ -16,11 +16,11 @@ seasonMonths: [1, 2, 3, 4, 9, 10, 11, 12]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 10
-minRainMm: 40
+minRainMm: 30
 tempMinC: 5
 tempMaxC: 11
 humidityMinPct: 88
 frostTolerant: true
 requirementsBasis:
   kind: estimate
-  note: Estimated from its swelling within days of rain in the cool half of the year.
+  note: Estimated from its swelling within days of rain in the cool half of the year. Adjusted by replay over German weather records.

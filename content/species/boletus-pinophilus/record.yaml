@@ -19,8 +19,8 @@ rainWindowDays: 26
 minRainMm: 80
 tempMinC: 9
 tempMaxC: 15
-humidityMinPct: 78
+humidityMinPct: 80
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from the cep's figures, slightly cooler because it pauses in high summer.
+  note: Estimated from the cep's figures, slightly cooler because it pauses in high summer. Adjusted by replay over German weather records.

@@ -9,7 +9,7 @@ commonNames:
   es: [Rebozuelo]
   it: [Gallinaccio, Finferlo]
   pl: [Pieprznik jadalny, Kurka]
-regions: [northernEurope, centralEurope, southernEurope, asia]
+regions: [northernEurope, centralEurope, southernEurope, easternNorthAmerica, asia]
 hostTrees: [spruce, pine, beech, oak, birch]
 underside: ridges
 seasonMonths: [6, 7, 8, 9, 10]
@@ -19,8 +19,8 @@ rainWindowDays: 30
 minRainMm: 95
 tempMinC: 13
 tempMaxC: 18
-humidityMinPct: 80
+humidityMinPct: 82
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its slow summer growth, which needs a month of steadily moist soil.
+  note: Estimated from its slow summer growth, which needs a month of steadily moist soil. Adjusted by replay over German weather records.

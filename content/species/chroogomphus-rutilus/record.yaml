@@ -16,11 +16,11 @@ seasonMonths: [8, 9, 10, 11]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 21
-minRainMm: 65
+minRainMm: 70
 tempMinC: 10
 tempMaxC: 15
-humidityMinPct: 83
+humidityMinPct: 84
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from the season of the Suillus boletes on which it depends.
+  note: Estimated from the season of the Suillus boletes on which it depends. Adjusted by replay over German weather records.

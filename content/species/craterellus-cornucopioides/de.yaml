@@ -5,6 +5,6 @@ features:
   stem: 4–10 cm, in den Hut übergehend und bis zur Basis hohl.
   sporePrint: Weiß bis cremeocker.
   flesh: Sehr dünn, grauschwarz, leicht einreißend; Geruch schwach fruchtig.
-habitat: Büschelig unter Buchen und Eichen auf Lehm- oder Kalkboden. In Nordamerika vertreten sie nahe Verwandte.
+habitat: Büschelig unter Buchen und Eichen auf Lehm- oder Kalkboden. In Nordamerika steht der Name für mehrere nahe Verwandte.
 lookAlikes:
   craterellus-tubaeformis: Die Totentrompete ist ganz grauschwarz und außen fast glatt. Der Trompetenpfifferling hat einen braunen Hut, deutliche Leisten und einen gelben Stiel.

@@ -5,6 +5,6 @@ features:
   stem: 4–10 cm, continuous with the cap and hollow to the base.
   sporePrint: White to creamy buff.
   flesh: Very thin, grey-black, tearing easily; faint fruity smell.
-habitat: In clusters under beech and oak on loamy or chalky soil. Close relatives replace it in North America.
+habitat: In clusters under beech and oak on loamy or chalky soil. In North America the name is used for several close relatives.
 lookAlikes:
   craterellus-tubaeformis: The horn of plenty is grey-black all over and nearly smooth outside. The winter chanterelle has a brown cap, distinct ridges and a yellow stem.

@@ -9,7 +9,8 @@ commonNames:
   es: [Trompeta de los muertos, Trompeta negra]
   it: [Trombetta dei morti]
   pl: [Lejkowiec dęty]
-regions: [northernEurope, centralEurope, southernEurope, asia]
+regions:
+  [northernEurope, centralEurope, southernEurope, easternNorthAmerica, westernNorthAmerica, asia]
 hostTrees: [beech, oak, hornbeam, chestnut]
 underside: smooth
 seasonMonths: [8, 9, 10, 11]

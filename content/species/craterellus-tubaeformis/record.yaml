@@ -17,11 +17,11 @@ seasonMonths: [9, 10, 11, 12]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 30
-minRainMm: 90
-tempMinC: 6
+minRainMm: 105
+tempMinC: 7
 tempMaxC: 11
-humidityMinPct: 88
+humidityMinPct: 87
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its late-autumn peak in permanently damp moss.
+  note: Estimated from its late-autumn peak in permanently damp moss. Adjusted by replay over German weather records.

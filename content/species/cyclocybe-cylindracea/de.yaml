@@ -9,4 +9,4 @@ habitat: An Stämmen, Stümpfen und Wurzeln von Pappeln und Weiden in warmen Flu
 lookAlikes:
   galerina-marginata: Der Gifthäubling ist kleiner, mit bernsteinfarbenem Hut, dünnem bräunlichem Fleisch, dunklem, silbrig überfasertem Stiel und flüchtigem Ring. Der Südliche Ackerling hat festes weißes Fleisch, einen weißlichen Stiel und einen großen Ring. Beide haben braune Sporen.
   hypholoma-fasciculare: Der Grünblättrige Schwefelkopf hat gelbes Fleisch, grünliche Lamellen und keinen echten Ring. Der Südliche Ackerling hat weißes Fleisch, weißliche bis braune Lamellen und einen großen Ring.
-  agrocybe-praecox: Der Frühlingsackerling wächst auf Erde und Holzhäckseln, hat einen zarten Ring und riecht nach Mehl. Der Südliche Ackerling wächst büschelig an Stämmen, hat einen kräftigen Ring und riecht nach Weinfass.
+  agrocybe-praecox: Der Voreilende Ackerling wächst auf Erde und Holzhäckseln, hat einen zarten Ring und riecht nach Mehl. Der Südliche Ackerling wächst büschelig an Stämmen, hat einen kräftigen Ring und riecht nach Weinfass.

@@ -17,11 +17,11 @@ seasonMonths: [8, 9, 10]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 24
-minRainMm: 65
+minRainMm: 85
 tempMinC: 14
 tempMaxC: 19
-humidityMinPct: 78
+humidityMinPct: 81
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its late-summer season; it draws water from heartwood, so rain matters less than the score suggests.
+  note: Estimated from its late-summer season; it draws water from heartwood, so rain matters less than the score suggests. Adjusted by replay over German weather records.

@@ -17,11 +17,11 @@ seasonMonths: [1, 2, 3, 11, 12]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 14
-minRainMm: 45
+minRainMm: 50
 tempMinC: 2
 tempMaxC: 6
-humidityMinPct: 90
+humidityMinPct: 89
 frostTolerant: true
 requirementsBasis:
   kind: estimate
-  note: Estimated from its growth in wet spells just above freezing.
+  note: Estimated from its growth in wet spells just above freezing. Adjusted by replay over German weather records.

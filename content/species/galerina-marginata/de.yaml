@@ -2,7 +2,7 @@ description: Ein kleiner honigbrauner Totholzpilz mit denselben Giften wie der G
 features:
   cap: 1–6 cm, gewölbt bis flach, feucht bernsteinbraun mit fein gerieftem Rand, trocken hellocker.
   gills: Schmal und gedrängt, hellocker, später rostbraun, breit angewachsen.
-  stem: 2–8 cm, schlank, mit dünnem, vergänglichem Ring; darunter braun und silbrig längs überfasert, nie schuppig.
+  stem: 2–8 cm, schlank, mit dünnem, vergänglichem Ring; darunter braun und anliegend silbrig überfasert.
   sporePrint: Rostbraun.
   flesh: Dünn und bräunlich; riecht zerdrückt oft nach Mehl.
 habitat: Einzeln oder büschelig an morschem Nadel- und Laubholz, auf Holzhäckseln und im Moos über vergrabenem Holz.

@@ -2,7 +2,7 @@ description: A small honey-brown mushroom of dead wood that holds the same poiso
 features:
   cap: 1–6 cm, domed to flat, amber brown and finely lined at the edge when moist, drying to pale ochre.
   gills: Narrow and crowded, pale ochre, then rusty brown, broadly attached.
-  stem: 2–8 cm, slender, with a thin ring that may vanish; below it brown with silvery lengthwise fibres, never scaly.
+  stem: 2–8 cm, slender, with a thin ring that may vanish; below it brown with flat, silvery lengthwise fibres.
   sporePrint: Rust brown.
   flesh: Thin and brownish; often smells of flour when crushed.
 habitat: Singly or in tufts on rotten conifer and broadleaf wood, on wood chips, and in moss over buried wood.

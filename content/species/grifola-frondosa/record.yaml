@@ -16,11 +16,11 @@ seasonMonths: [8, 9, 10]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 21
-minRainMm: 65
+minRainMm: 80
 tempMinC: 11
 tempMaxC: 16
-humidityMinPct: 82
+humidityMinPct: 85
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its appearance with the first cool, wet weeks after summer.
+  note: Estimated from its appearance with the first cool, wet weeks after summer. Adjusted by replay over German weather records.

@@ -8,5 +8,5 @@ features:
 habitat: Auf oder neben morschem Nadelholz, auf Rindenresten und alten Brandstellen, meist im Bergland.
 toxicity:
   effect: Soll Gyromitrin enthalten, das Gift der Frühjahrslorchel, das Leber und Nervensystem schädigt.
-  onset: Meist nach 6–12 Stunden.
+  onset: Meist nach 5–12 Stunden.
 lookAlikes: {}

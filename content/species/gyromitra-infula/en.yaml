@@ -8,5 +8,5 @@ features:
 habitat: On or beside rotten conifer wood, on bark debris and old fire sites, mostly in uplands.
 toxicity:
   effect: Reported to contain gyromitrin, the false morel's poison, which damages the liver and nervous system.
-  onset: Usually after 6–12 hours.
+  onset: Usually after 5–12 hours.
 lookAlikes: {}

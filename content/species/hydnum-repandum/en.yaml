@@ -5,6 +5,6 @@ features:
   stem: 3–8 cm, stout, solid, often off-centre; white, bruising yellow-brown.
   sporePrint: White to cream.
   flesh: White, firm and brittle, slowly yellowing when cut; faint fruity smell.
-habitat: In moss and leaf litter under beech, spruce and other trees, often on lime-rich soil. Close relatives replace it in North America.
+habitat: In moss and leaf litter under beech, spruce and other trees, often on lime-rich soil. In North America the name is used for several close relatives.
 lookAlikes:
   cantharellus-cibarius: The wood hedgehog is buff and brittle, with spines under the cap. The chanterelle is egg yellow and stringy, with forked ridges.

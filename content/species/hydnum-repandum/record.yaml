@@ -9,7 +9,8 @@ commonNames:
   es: [Lengua de vaca, Gamuza]
   it: [Steccherino dorato]
   pl: [Kolczak obłączasty]
-regions: [northernEurope, centralEurope, southernEurope, asia]
+regions:
+  [northernEurope, centralEurope, southernEurope, easternNorthAmerica, westernNorthAmerica, asia]
 hostTrees: [beech, spruce, oak, fir, pine]
 underside: teeth
 seasonMonths: [8, 9, 10, 11]
@@ -19,8 +20,8 @@ rainWindowDays: 28
 minRainMm: 80
 tempMinC: 8
 tempMaxC: 13
-humidityMinPct: 84
+humidityMinPct: 87
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its slow growth and mid-autumn peak.
+  note: Estimated from its slow growth and mid-autumn peak. Adjusted by replay over German weather records.

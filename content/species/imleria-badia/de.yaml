@@ -11,3 +11,4 @@ toxicity:
   onset: Magen-Darm-Beschwerden beginnen meist innerhalb von 4 Stunden.
 lookAlikes:
   tylopilus-felleus: Der Maronenröhrling hat gelbliche, blauende Poren und kein Stielnetz. Der Gallenröhrling hat weiße bis rosa Poren, die nie blauen, und ein grobes dunkles Netz.
+  paxillus-involutus: Von oben kann ein nasser Kahler Krempling wie ein Maronenröhrling wirken. Unterseits hat der Krempling braun fleckende Lamellen, der Maronenröhrling blauende Poren.

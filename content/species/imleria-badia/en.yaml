@@ -11,3 +11,4 @@ toxicity:
   onset: Stomach symptoms usually begin within 4 hours.
 lookAlikes:
   tylopilus-felleus: The bay bolete has yellowish pores that bruise blue and no net on the stem. The bitter bolete has white to pink pores that never turn blue, and a coarse dark net.
+  paxillus-involutus: From above, a wet brown rollrim can pass for a bay bolete. Underneath, the rollrim has gills that bruise brown, and the bay bolete has pores that bruise blue.

@@ -4,7 +4,7 @@ edibility: edible
 cautions: [poisonousRaw]
 commonNames:
   en: [Bay bolete]
-  de: [Maronenröhrling, Marone, Braunkappe]
+  de: [Maronenröhrling, Marone]
   fr: [Bolet bai]
   es: [Boleto bayo]
   it: [Boleto baio]
@@ -16,11 +16,11 @@ seasonMonths: [8, 9, 10, 11]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 26
-minRainMm: 75
+minRainMm: 80
 tempMinC: 9
-tempMaxC: 15
-humidityMinPct: 82
+tempMaxC: 14
+humidityMinPct: 86
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from the cep's figures, shifted cooler because the bay bolete peaks later in autumn.
+  note: Estimated from the cep's figures, shifted cooler because the bay bolete peaks later in autumn. Adjusted by replay over German weather records.

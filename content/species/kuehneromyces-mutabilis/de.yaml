@@ -7,5 +7,5 @@ features:
   flesh: Dünn, im Hut blass, im Stiel braun; riecht nach frischem Holz, nie mehlig.
 habitat: An Stümpfen und Stämmen von Buche, Birke, Erle und anderen Laubbäumen, gelegentlich an Nadelholz.
 lookAlikes:
-  galerina-marginata: Unter dem Ring hat der Gifthäubling anliegende silbrige Fasern, das Stockschwämmchen abstehende Schüppchen. Hut, Sporenfarbe und Holzart unterscheiden sie nicht, und beide können durcheinander wachsen.
+  galerina-marginata: Unter dem Ring hat der Gifthäubling meist anliegende silbrige Fasern, das Stockschwämmchen abstehende Schüppchen, doch selbst das kann täuschen. Hut, Sporenfarbe und Holzart unterscheiden sie nicht, und beide können durcheinander wachsen.
   hypholoma-fasciculare: Der Grünblättrige Schwefelkopf hat grünliche Lamellen, einen glatten gelben Stiel und purpurbraune Sporen. Das Stockschwämmchen hat zimtfarbene Lamellen, einen schuppigen braunen Stiel mit Ring und braune Sporen.

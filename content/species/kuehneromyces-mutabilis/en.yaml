@@ -7,5 +7,5 @@ features:
   flesh: Thin, pale in the cap and brown in the stem; woody smell, never floury.
 habitat: On stumps and logs of beech, birch, alder and other broadleaf trees, occasionally on conifers.
 lookAlikes:
-  galerina-marginata: Below the ring, the funeral bell has flat silvery fibres and the sheathed woodtuft has small projecting scales. Cap, spore colour and type of wood do not separate them, and they can grow intermixed.
+  galerina-marginata: Below the ring, the funeral bell typically has flat silvery fibres and the sheathed woodtuft small projecting scales, but even this can mislead. Cap, spore colour and type of wood do not separate them, and they can grow intermixed.
   hypholoma-fasciculare: The sulphur tuft has greenish gills, a smooth yellow stem and purple-brown spores. The sheathed woodtuft has cinnamon gills, a scaly brown stem with a ring and brown spores.

@@ -16,11 +16,11 @@ seasonMonths: [8, 9, 10, 11]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 24
-minRainMm: 70
-tempMinC: 9
+minRainMm: 80
+tempMinC: 10
 tempMaxC: 15
-humidityMinPct: 82
+humidityMinPct: 83
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its flushes about three weeks after the first heavy autumn rain.
+  note: Estimated from its flushes about three weeks after the first heavy autumn rain. Adjusted by replay over German weather records.

@@ -15,11 +15,11 @@ seasonMonths: [9, 10, 11, 12]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 24
-minRainMm: 70
+minRainMm: 85
 tempMinC: 11
 tempMaxC: 17
 humidityMinPct: 80
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its flushes after autumn rain in Mediterranean pine woods.
+  note: Estimated from its flushes after autumn rain in Mediterranean pine woods. Adjusted by replay over German weather records.

@@ -19,8 +19,8 @@ rainWindowDays: 18
 minRainMm: 60
 tempMinC: 13
 tempMaxC: 19
-humidityMinPct: 76
+humidityMinPct: 79
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its late-spring and late-summer flushes; it draws water from the trunk, so rain matters less than the score suggests.
+  note: Estimated from its late-spring and late-summer flushes; it draws water from the trunk, so rain matters less than the score suggests. Adjusted by replay over German weather records.

@@ -19,8 +19,8 @@ rainWindowDays: 21
 minRainMm: 70
 tempMinC: 12
 tempMaxC: 17
-humidityMinPct: 80
+humidityMinPct: 81
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its summer to early-autumn flushes on moist soil.
+  note: Estimated from its summer to early-autumn flushes on moist soil. Adjusted by replay over German weather records.

@@ -16,11 +16,11 @@ seasonMonths: [7, 8, 9, 10]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 24
-minRainMm: 70
+minRainMm: 75
 tempMinC: 12
 tempMaxC: 17
-humidityMinPct: 80
+humidityMinPct: 83
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its late-summer season; it draws water from roots, so rain matters less than the score suggests.
+  note: Estimated from its late-summer season; it draws water from roots, so rain matters less than the score suggests. Adjusted by replay over German weather records.

@@ -1,7 +1,7 @@
 latinName: Morchella americana
 synonyms: [Morchella esculentoides]
 edibility: edible
-cautions: [poisonousRaw]
+cautions: [poisonousRaw, withAlcohol]
 commonNames:
   en: [American yellow morel, Blond morel]
   de: [Amerikanische Morchel]

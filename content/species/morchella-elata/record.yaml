@@ -1,5 +1,5 @@
 latinName: Morchella elata
-synonyms: [Morchella conica]
+synonyms: []
 edibility: edible
 cautions: [poisonousRaw, withAlcohol]
 commonNames:
@@ -20,8 +20,8 @@ rainWindowDays: 28
 minRainMm: 65
 tempMinC: 7
 tempMaxC: 12
-humidityMinPct: 74
+humidityMinPct: 75
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its fruiting about two weeks before the common morel, in cooler soil.
+  note: Estimated from its fruiting about two weeks before the common morel, in cooler soil. Adjusted by replay over German weather records.

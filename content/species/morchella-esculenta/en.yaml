@@ -7,8 +7,8 @@ features:
   flesh: Thin, waxy and brittle, whitish; earthy smell.
 habitat: On lime-rich soil in riverside woods with ash and elm, and in old orchards.
 toxicity:
-  effect: Raw or undercooked morels cause severe vomiting and diarrhoea, and deaths are on record. Even cooked, large amounts can cause dizziness, tremor and unsteadiness; the toxins are unknown.
-  onset: Stomach symptoms within about 1–5 hours; nervous symptoms after about 12 hours.
+  effect: Raw or undercooked morels cause severe vomiting and diarrhoea, and deaths are on record. Even cooked, large amounts can cause dizziness, tremor and unsteadiness, and stomach upset is reported with alcohol. The toxins are unknown.
+  onset: Stomach symptoms usually within 5 hours, often in the first; nervous symptoms after about 12 hours.
 lookAlikes:
   gyromitra-esculenta: The false morel has a red-brown cap folded like a brain and is chambered inside. The common morel has a honeycomb of pits and one continuous hollow.
   verpa-bohemica: The cap of the wrinkled thimble morel hangs free from the very top of a stem stuffed with cottony fibres. The common morel's pitted cap is fused to an empty stem along its lower edge.

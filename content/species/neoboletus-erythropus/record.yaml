@@ -20,8 +20,8 @@ rainWindowDays: 24
 minRainMm: 75
 tempMinC: 11
 tempMaxC: 17
-humidityMinPct: 80
+humidityMinPct: 83
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from the cep's figures, since it shares the same woods and starts a little earlier.
+  note: Estimated from the cep's figures, since it shares the same woods and starts a little earlier. Adjusted by replay over German weather records.

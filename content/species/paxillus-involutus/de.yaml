@@ -8,6 +8,6 @@ features:
 habitat: Bei Birken, Nadelbäumen und vielen anderen Bäumen auf saurem Boden, in Wäldern, Parks und Gärten.
 toxicity:
   effect: Ein Antigen kann das Immunsystem dazu bringen, rote Blutkörperchen zu zerstören; es drohen Schock, Nierenversagen und Tod, meist nach wiederholtem Verzehr. Kochen verhindert das nicht. Roh verursacht er zudem schwere Magen-Darm-Beschwerden.
-  onset: Nach 30 Minuten bis 3 Stunden, mit Erbrechen, Rückenschmerzen und dunklem Urin.
+  onset: Nach 30 Minuten bis 9 Stunden oder später, mit Erbrechen, Rückenschmerzen und dunklem Urin.
 lookAlikes:
-  paralepista-flaccida: Der Kahle Krempling ist dickfleischig, mit filzigem, eingerolltem Rand, dunkel fleckenden Lamellen und braunen Sporen. Der Fuchsige Rötelritterling ist dünn und glatt, mit hellen, nicht fleckenden Lamellen und weißlichen Sporen.
+  paralepista-flaccida: Der Kahle Krempling ist dickfleischig, mit filzigem, eingerolltem Rand, dunkel fleckenden Lamellen und braunen Sporen. Der Fuchsige Röteltrichterling ist dünn und glatt, mit hellen, nicht fleckenden Lamellen und weißlichen Sporen.

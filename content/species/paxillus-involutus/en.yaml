@@ -8,6 +8,6 @@ features:
 habitat: With birch, conifers and many other trees on acid soil, in woods, parks and gardens.
 toxicity:
   effect: An antigen can make the immune system destroy red blood cells, leading to shock, kidney failure and death, usually after repeated meals. Cooking does not prevent this. Raw, it also causes severe stomach upset.
-  onset: From 30 minutes to 3 hours, with vomiting, back pain and dark urine.
+  onset: From 30 minutes to 9 hours or more, with vomiting, back pain and dark urine.
 lookAlikes:
   paralepista-flaccida: The brown rollrim is thick-fleshed, with a felty rolled edge, gills that bruise dark and brown spores. The tawny funnel is thin and smooth, with pale gills that do not bruise and whitish spores.

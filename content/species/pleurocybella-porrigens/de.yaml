@@ -1,4 +1,4 @@
-description: 'Dünne, reinweiße Fächer an bemoosten Nadelholzstämmen. Ältere Bücher schätzen ihn falsch ein: 2004 wurde er in Japan mit 17 Todesfällen in Verbindung gebracht.'
+description: 'Dünne, reinweiße Fächer an bemoosten Nadelholzstämmen. Ältere Bücher schätzen ihn falsch ein: 2004 wurde er in Japan mit mehr als einem Dutzend Todesfällen in Verbindung gebracht.'
 features:
   cap: 3–10 cm, ohr- bis fächerförmig mit welligem Rand, reinweiß und fast durchscheinend.
   gills: Schmal, gedrängt und weiß, zur Ansatzstelle zusammenlaufend.

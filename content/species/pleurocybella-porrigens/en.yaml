@@ -1,4 +1,4 @@
-description: 'Thin, pure white fans on mossy conifer logs. Older guides misjudge it: in 2004 it was linked to 17 deaths in Japan.'
+description: 'Thin, pure white fans on mossy conifer logs. Older guides misjudge it: in 2004 it was linked to more than a dozen deaths in Japan.'
 features:
   cap: 3–10 cm, ear- or fan-shaped with a wavy edge, pure white and almost translucent.
   gills: Narrow, crowded and white, converging on the point of attachment.

@@ -9,3 +9,4 @@ habitat: On dead or weakened beech, poplar, willow and other broadleaf trees, ra
 lookAlikes:
   pleurocybella-porrigens: Angel's wings are pure white, very thin and stemless, and grow on rotten conifer wood. The oyster mushroom is grey to brown and thick-fleshed, and grows mainly on broadleaf trees.
   omphalotus-olearius: The jack-o'-lantern has orange gills, orange flesh and a long stem. The oyster mushroom has whitish gills, white flesh and at most a short side stem.
+  omphalotus-olivascens: The western jack-o'-lantern has olive-orange gills and flesh and yellowish spores. The oyster mushroom has whitish gills, white flesh and white to lilac spores. Both fruit on Californian oaks in winter.

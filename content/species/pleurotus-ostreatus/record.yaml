@@ -17,11 +17,11 @@ seasonMonths: [1, 2, 3, 11, 12]
 forestTypes: [deciduous, mixed]
 supportedForSearch: true
 rainWindowDays: 18
-minRainMm: 55
-tempMinC: 4
+minRainMm: 60
+tempMinC: 5
 tempMaxC: 9
-humidityMinPct: 88
+humidityMinPct: 89
 frostTolerant: true
 requirementsBasis:
   kind: estimate
-  note: Estimated from its need for a cold spell followed by mild, wet winter weather.
+  note: Estimated from its need for a cold spell followed by mild, wet winter weather. Adjusted by replay over German weather records.

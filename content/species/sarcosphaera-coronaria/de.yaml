@@ -11,3 +11,4 @@ toxicity:
   onset: Kaum dokumentiert; nach etwa einer Stunde bis zu einem Tag.
 lookAlikes:
   tuber-magnatum: Ein geschlossener Kronenbecherling liegt wie eine helle Trüffel im Boden, ist aber hohl. Die Weiße Trüffel ist innen voll und marmoriert.
+  lycoperdon-perlatum: Ein geschlossener Kronenbecherling ist eine brüchige, halb im Boden steckende Hohlkugel. Der Flaschenstäubling steht über der Erde, ist stachelig und mit weichem Fleisch gefüllt.

@@ -11,3 +11,4 @@ toxicity:
   onset: Poorly documented; from about an hour to a day.
 lookAlikes:
   tuber-magnatum: An unopened violet crowncup lies in the soil like a pale truffle, but is hollow. The white truffle is solid and marbled inside.
+  lycoperdon-perlatum: An unopened violet crowncup is a brittle, hollow ball half sunk in the soil. The common puffball stands above ground, is spiny and is filled with soft flesh.

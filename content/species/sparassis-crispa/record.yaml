@@ -16,11 +16,11 @@ seasonMonths: [8, 9, 10, 11]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 26
-minRainMm: 70
+minRainMm: 85
 tempMinC: 11
 tempMaxC: 16
-humidityMinPct: 82
+humidityMinPct: 83
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its early-autumn peak on pine roots.
+  note: Estimated from its early-autumn peak on pine roots. Adjusted by replay over German weather records.

@@ -25,11 +25,11 @@ seasonMonths: [9, 10, 11]
 forestTypes: [coniferous, mixed]
 supportedForSearch: true
 rainWindowDays: 18
-minRainMm: 55
-tempMinC: 8
+minRainMm: 70
+tempMinC: 9
 tempMaxC: 13
 humidityMinPct: 85
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its quick flushes after rain in cool autumn weather.
+  note: Estimated from its quick flushes after rain in cool autumn weather. Adjusted by replay over German weather records.
