@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, OfflineBanner } from '@/components/ui';
+import { getErrorCode } from '@/domain/errorCode';
+import { openJournalForm, type Specimen } from '@/hooks/identify/specimen';
+import type { Analysis } from '@/hooks/identify/useAnalysis';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { IdentifyPage } from './IdentifyPage';
+import { ProgressPage } from './ProgressPage';
+import { ResultPage } from './ResultPage';
+
+interface AnalysisFlowProps {
+  analysis: Analysis;
+  /** Null while there are no photos to analyse. */
+  specimen: Specimen | null;
+  subtitle: string;
+  titleAction: ReactNode;
+  /** The photos, shown before the analysis and after a failure. */
+  children: ReactNode;
+}
+
+export function AnalysisFlow({
+  analysis,
+  specimen,
+  subtitle,
+  titleAction,
+  children,
+}: AnalysisFlowProps) {
+  const { t } = useTranslation(['identify', 'common']);
+  const isOnline = useIsOnline();
+  const { state, analysePhotos, resetAnalysis } = analysis;
+
+  if (specimen && state.status === 'done') {
+    return (
+      <ResultPage
+        specimen={specimen}
+        response={state.response}
+        titleAction={titleAction}
+        onChangePhotos={resetAnalysis}
+      />
+    );
+  }
+  if (specimen && (state.status === 'uploading' || state.status === 'analysing')) {
+    return <ProgressPage fileKeys={specimen.fileKeys} progress={state} />;
+  }
+
+  const hasFailed = state.status === 'failed';
+  const analyseButton = (
+    <Button
+      icon={hasFailed ? 'refresh' : 'scan'}
+      label={hasFailed ? t('common:actions.retry') : t('analyse')}
+      disabled={!specimen || !isOnline}
+      onPress={() => specimen && analysePhotos(specimen.fileKeys)}
+    />
+  );
+  return (
+    <IdentifyPage subtitle={subtitle} titleAction={titleAction} actions={analyseButton}>
+      <OfflineBanner message={t(`offline.${specimen?.source ?? 'draft'}`)} />
+      {hasFailed && isOnline && <FailureBanner error={state.error} />}
+      {children}
+      {specimen?.source === 'draft' && (
+        <Button
+          variant={isOnline ? 'link' : 'primary'}
+          label={t('saveUnidentified')}
+          onPress={() => openJournalForm(specimen)}
+        />
+      )}
+    </IdentifyPage>
+  );
+}
+
+function FailureBanner({ error }: { error: unknown }) {
+  const { t } = useTranslation('identify');
+  const getErrorMessage = useErrorMessage();
+  const messagesByCode: Partial<Record<string, string>> = {
+    'resource-exhausted': t('errors.dailyLimit'),
+    unavailable: t('errors.noAnswer'),
+  };
+  return (
+    <Banner
+      tone="warning"
+      icon="alert-circle"
+      title={t('errors.title')}
+      message={messagesByCode[getErrorCode(error)] ?? getErrorMessage(error)}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CautionTags } from '@/components/species/CautionTags';
+import { SpeciesPicture } from '@/components/species/SpeciesPicture';
+import { AppText, Banner, Card, Column, Icon, ProgressBar, Row, Touchable } from '@/components/ui';
+import { radii } from '@/constants/theme';
+import type { IdentificationCandidate } from '@/domain/identify/types';
+import type { Species } from '@/domain/species/types';
+import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+
+import { DangerousLookAlikes } from './DangerousLookAlikes';
+import { HazardTag } from './HazardTag';
+
+interface CandidateProps {
+  candidate: IdentificationCandidate;
+}
+
+export function CandidateCard({ candidate }: CandidateProps) {
+  const { speciesById } = useCatalog();
+  const species = candidate.speciesId ? speciesById.get(candidate.speciesId) : undefined;
+  return (
+    <Card role="listitem">
+      {species ? (
+        <RecordedCandidate candidate={candidate} species={species} />
+      ) : (
+        <UnknownCandidate candidate={candidate} />
+      )}
+    </Card>
+  );
+}
+
+function RecordedCandidate({ candidate, species }: CandidateProps & { species: Species }) {
+  const text = useSpeciesText()(species);
+  return (
+    <>
+      <Touchable
+        role="link"
+        onPress={() => router.push({ pathname: '/species/[id]', params: { id: species.id } })}
+      >
+        <Row gap="md">
+          <SpeciesPicture species={species} style={styles.picture} />
+          <Column fill gap="xs">
+            <AppText variant="heading">{text.commonName}</AppText>
+            <AppText variant="caption" italic>
+              {species.latinName}
+            </AppText>
+            <HazardTag hazard={candidate.hazard} />
+            <CautionTags cautions={species.cautions} />
+          </Column>
+          <Icon name="chevron-forward" size={18} />
+        </Row>
+      </Touchable>
+      <ConfidenceBar candidate={candidate} />
+      <AppText variant="caption">{text.habitat}</AppText>
+      <DangerousLookAlikes species={species} />
+    </>
+  );
+}
+
+function UnknownCandidate({ candidate }: CandidateProps) {
+  const { t } = useTranslation('identify');
+  return (
+    <>
+      <Row wrap>
+        <AppText variant="heading" italic>
+          {candidate.name}
+        </AppText>
+        <HazardTag hazard={candidate.hazard} />
+      </Row>
+      <ConfidenceBar candidate={candidate} />
+      <Banner
+        tone="warning"
+        icon="help-circle"
+        title={t('candidate.unknownTitle')}
+        message={t('candidate.unknownMessage')}
+      />
+    </>
+  );
+}
+
+function ConfidenceBar({ candidate: { confidence } }: CandidateProps) {
+  const { t } = useTranslation('identify');
+  const { colors } = useTheme();
+  const label = t('candidate.confidence', {
+    percent: useFormatter().formatPercent(confidence * 100),
+  });
+  return (
+    <Column gap="xs">
+      <AppText variant="label">{label}</AppText>
+      <ProgressBar value={confidence} max={1} label={label} color={colors.border} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    width: '32%',
+    maxWidth: 120,
+    aspectRatio: 1,
+    borderRadius: radii.row,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadingState } from '@/components/ui';
+import { createDraftSpecimen } from '@/hooks/identify/specimen';
+import { useAnalysis } from '@/hooks/identify/useAnalysis';
+import { useIdentifyDraft } from '@/hooks/identify/useIdentifyDraft';
+import { useJournalEntry } from '@/hooks/journalSync/useJournalEntry';
+
+import { AnalysisFlow } from './AnalysisFlow';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { PhotoSlotsCard } from './PhotoSlotsCard';
+import { SavedBanner } from './SavedBanner';
+
+export function DraftIdentification({ userId }: { userId: string }) {
+  const { t } = useTranslation('identify');
+  const { isLoading, draft, addPhotos, removePhoto, clearDraft } = useIdentifyDraft(userId);
+  const analysis = useAnalysis(userId);
+  const specimen = draft && createDraftSpecimen(draft);
+  const isSaved = useJournalEntry(draft?.id) !== undefined;
+
+  async function discardDraft(): Promise<void> {
+    await clearDraft();
+    analysis.resetAnalysis();
+  }
+
+  const {
+    mutate: discardSavedDraft,
+    reset: hideSavedBanner,
+    isSuccess: wasSaved,
+  } = useMutation({ mutationFn: discardDraft });
+
+  // The saved entry has its own copies of the photos.
+  useEffect(() => {
+    if (isSaved) discardSavedDraft();
+  }, [isSaved, discardSavedDraft]);
+
+  useFocusEffect(useCallback(() => hideSavedBanner, [hideSavedBanner]));
+
+  return (
+    <AnalysisFlow
+      analysis={analysis}
+      specimen={specimen}
+      subtitle={t('subtitle.draft')}
+      titleAction={specimen && <DiscardDraftButton onDiscard={discardDraft} />}
+    >
+      {wasSaved && !specimen && <SavedBanner />}
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <PhotoSlotsCard
+          userId={userId}
+          slots={draft?.slots ?? {}}
+          onAdd={addPhotos}
+          onRemove={removePhoto}
+        />
+      )}
+    </AnalysisFlow>
+  );
+}

@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import moment from 'moment';
+
+import { MAX_IDENTIFY_PHOTOS } from '@/domain/identify/types';
+import type { JournalEntry } from '@/domain/journal/types';
+import { getAccountFileKey } from '@/domain/media/photoFiles';
+import { useLoadPhotoUri } from '@/hooks/journalSync/useLoadPhotoUri';
+
+import type { Specimen } from './specimen';
+
+/** `download` succeeds once the specimen's files are on this device. */
+export function useEntrySpecimen(entry: JournalEntry) {
+  const loadPhotoUri = useLoadPhotoUri();
+  const photoPaths = entry.photoPaths.slice(0, MAX_IDENTIFY_PHOTOS);
+  const download = useQuery({
+    queryKey: [entry.userId, 'entryPhotoDownload', photoPaths],
+    queryFn: () => Promise.all(photoPaths.map((path) => loadPhotoUri(path))),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  const specimen: Specimen = {
+    source: 'entry',
+    entryId: entry.id,
+    fileKeys: photoPaths.map((path) => getAccountFileKey(entry.userId, path)),
+    foundAt: moment(entry.foundAt).utcOffset(entry.utcOffsetMinutes).format(),
+  };
+  return { specimen, download };
+}

@@ -1,0 +1,13 @@
+import type { Taxon } from '@/domain/identify/types';
+import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+
+/** Returns a function that gives "Common name (Scientific name)", or the scientific name alone. */
+export function useTaxonName(): (taxon: Taxon) => string {
+  const { speciesById } = useCatalog();
+  const getSpeciesText = useSpeciesText();
+  return ({ speciesId, name }) => {
+    const species = speciesId ? speciesById.get(speciesId) : undefined;
+    return species ? `${getSpeciesText(species).commonName} (${name})` : name;
+  };
+}
