@@ -8,6 +8,7 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  setLogLevel,
   startAfter,
   Timestamp,
   where,
@@ -24,6 +25,9 @@ import { applyTimeout } from '@/domain/time/timeout';
 const DOCUMENT_VERSION = 1;
 const PAGE_SIZE = 200;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+// The SDK's warning about a failed write holds the whole document, with its notes and location.
+setLogLevel('error');
 
 export function encodeEntryDocument(
   userId: string,
