@@ -1,4 +1,4 @@
-import { memo, useId, useMemo } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, Path } from 'react-native-svg';
 
@@ -18,6 +18,15 @@ interface SpeciesDrawingProps {
   height: number | `${number}%`;
 }
 
+// A virtualised list remounts its rows, so the cache must outlive the component.
+const sceneCache = new WeakMap<DrawingTraits, Layer[]>();
+
+function getScene(traits: DrawingTraits): Layer[] {
+  const layers = sceneCache.get(traits) ?? buildScene(traits);
+  sceneCache.set(traits, layers);
+  return layers;
+}
+
 /** Returns the distinct gradients of `layers`, keyed by their JSON. */
 function collectGradients(layers: Layer[]): Map<string, Gradient> {
   const gradients = new Map<string, Gradient>();
@@ -34,7 +43,7 @@ export const SpeciesDrawing = memo(function SpeciesDrawing({
   height,
 }: SpeciesDrawingProps) {
   const idPrefix = useId();
-  const layers = useMemo(() => buildScene(traits), [traits]);
+  const layers = getScene(traits);
   const gradients = collectGradients(layers);
   const gradientKeys = [...gradients.keys()];
   const getGradientId = (key: string) => `${idPrefix}${gradientKeys.indexOf(key)}`;

@@ -90,8 +90,10 @@ export const drawingTraitsSchema = object({
   /** The renderer derives each optional colour from `cap` or `stem` when it is omitted. */
   colors: object({
     cap: colorSchema.required(),
+    /** Also the pits of a morel and the branch tips of a coral. */
     capCenter: colorSchema.required(),
     capMarks: colorSchema,
+    /** Also the interior of a puffball, truffle or canker, and the exterior of a cup or ear. */
     underside: colorSchema.required(),
     stem: colorSchema.required(),
     stemBase: colorSchema,

@@ -24,8 +24,8 @@ interface ImageSpec {
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const SKY = '#C1E0EC';
-const LIGHT_COLORS = { ink: '#1A2639', amber: '#C97A0C' };
-const DARK_COLORS = { ink: '#FFFFFF', amber: '#F2A93B' };
+const LIGHT_COLORS = { ink: '#1A2639', amber: '#E3962B' };
+const DARK_COLORS = { ink: '#FFFFFF', amber: '#F2AE4E' };
 
 // Android masks an adaptive icon; only the central 66 dp circle of its 108 dp is always visible.
 const ADAPTIVE_LOGO_SCALE = 0.54;

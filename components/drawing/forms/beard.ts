@@ -35,7 +35,7 @@ export const drawBeard: FormRenderer = ({ colors }, random) => {
     strokeWidth: 0.3,
   }));
   return [
-    drawTrunk(random),
+    drawTrunk(-12, random),
     { shapes: [...paintBody(buildLoop(sampleRow(body, 1)), fill), ...tiers] },
   ];
 };

@@ -23,7 +23,7 @@ const SADDLE_HALF_WIDTHS = [26, 27, 23, 27, 25];
 function drawFoldedCap({ colors }: DrawingTraits, scale: number, random: Random): Shape[] {
   const cap = createDisc(
     {
-      center: [0, -50 * scale],
+      center: [0, -45 * scale],
       radiusX: 33 * scale,
       radiusY: 27 * scale,
       lobeCount: 4,
@@ -34,8 +34,8 @@ function drawFoldedCap({ colors }: DrawingTraits, scale: number, random: Random)
   const folds = buildMeanders(cap, 5.4, random);
   return [
     { path: buildLoop(sampleRow(cap, 0.97)), fill: darkenColor(colors.cap, 0.35), ...OUTLINE },
-    { path: folds, stroke: colors.capCenter, strokeWidth: 5.6 },
-    { path: folds, stroke: colors.cap, strokeWidth: 3.5 },
+    { path: folds, stroke: colors.capCenter, strokeWidth: 5.8 },
+    { path: folds, stroke: colors.cap, strokeWidth: 4.3 },
     { path: folds, stroke: lightenColor(colors.cap, 0.35), strokeWidth: 1.1, opacity: 0.5 },
   ];
 }

@@ -7,19 +7,19 @@ import { drawBirchTrunk } from '../scenery/wood';
 import type { FormRenderer, Surface } from '../types';
 
 const LEFT_EDGE = [-4, -16, -19, -23, -18, -14, -2];
-const WIDTHS = [12, 38, 58, 66, 52, 38, 10];
+const WIDTHS = [12, 42, 50, 66, 48, 42, 10];
 
 export const drawCanker: FormRenderer = ({ colors }, random) => {
   const body: Surface = (u, v) => [
     interpolateProfile(LEFT_EDGE, v) + u * interpolateProfile(WIDTHS, v),
     64 * v - 84,
   ];
-  const crust = createCells(body, { columnCount: 6, rowCount: 8, coverage: 0.9 }, random).map(
-    (cell) => cell.map((point) => jitterPoint(point, 1.2, random)),
+  const crust = createCells(body, { columnCount: 6, rowCount: 8, coverage: 0.95 }, random).map(
+    (cell) => cell.map((point) => jitterPoint(point, 1.9, random)),
   );
   const highlights = crust.map((cell) => buildPolyline([cell[4], cell[5], cell[0]]));
   return [
-    drawBirchTrunk(random),
+    drawBirchTrunk(-12, random),
     {
       shapes: [
         {

@@ -19,7 +19,7 @@ export const drawCauliflower: FormRenderer = ({ colors }, random) =>
       { center, radiusX: 24, radiusY: 22, lobeCount: 9, lobeDepth: 0.07 },
       random,
     );
-    const frills = buildMeanders(lobe, 4.4, random);
+    const frills = buildMeanders(lobe, 3.9, random);
     const fill = createGradient(
       'vertical',
       mixColors(colors.cap, colors.capCenter, 0.4),
@@ -27,9 +27,9 @@ export const drawCauliflower: FormRenderer = ({ colors }, random) =>
     );
     return {
       shapes: [
-        { path: buildLoop(sampleRow(lobe, 1, 61)), fill, ...OUTLINE },
-        { path: frills, stroke: darkenColor(colors.capCenter, 0.35), strokeWidth: 2.3 },
-        { path: frills, stroke: colors.cap, strokeWidth: 1.6 },
+        { path: buildLoop(sampleRow(lobe, 0.95, 61)), fill, ...OUTLINE },
+        { path: frills, stroke: darkenColor(colors.capCenter, 0.35), strokeWidth: 3.1 },
+        { path: frills, stroke: colors.cap, strokeWidth: 2.5 },
       ],
     };
   });

@@ -13,7 +13,7 @@ const drawRidges: TextureRenderer = (surface, color, random) => {
   const path = createArray(RIDGE_COUNT, (index) => {
     const u = (index + 0.35) / RIDGE_COUNT;
     const forkV = random(0.3, 0.6);
-    const ridge = sampleColumn(sliceSurface(surface, 0, random(0.8, 1.1)), u, 7);
+    const ridge = sampleColumn(sliceSurface(surface, 0, random(0.8, 1)), u, 7);
     const fork = sampleRange(5, (fraction) =>
       surface(u + (0.5 * (1 - fraction ** 2)) / RIDGE_COUNT, forkV * fraction),
     );

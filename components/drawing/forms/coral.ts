@@ -12,15 +12,15 @@ interface Branch {
 
 const LEVELS = [
   { length: 26, width: 9 },
-  { length: 22, width: 5 },
-  { length: 16, width: 3 },
-  { length: 9, width: 2 },
-  { length: 4.5, width: 1.4 },
+  { length: 22, width: 5.8 },
+  { length: 16, width: 3.8 },
+  { length: 9, width: 2.5 },
+  { length: 4.5, width: 1.7 },
 ];
 
 const FANS = [
-  { branchCount: 5, spread: 0.95, scale: 1.05, shadow: 0.12 },
-  { branchCount: 3, spread: 0.8, scale: 0.68, shadow: 0 },
+  { branchCount: 6, spread: 0.62, scale: 1, shadow: 0.12 },
+  { branchCount: 4, spread: 0.85, scale: 0.7, shadow: 0 },
 ];
 
 /** A branch starts along `heading` and curves towards the vertical. */
@@ -68,7 +68,7 @@ export const drawCoral: FormRenderer = ({ colors }, random) => {
     const outlines = paths.map((path, index) => ({
       path,
       stroke: INK,
-      strokeWidth: LEVELS[index].width + 0.9,
+      strokeWidth: LEVELS[index].width + 0.7,
     }));
     const fills = paths.map((path, index) => ({
       path,

@@ -1,78 +1,62 @@
-import { buildCurve, buildOutline } from '../geometry/paths';
-import { advancePoint, interpolatePoint, sampleRange, translatePoint } from '../geometry/points';
+import { buildCurve, buildLoop } from '../geometry/paths';
 import { createDisc, sampleRow } from '../geometry/surfaces';
 import { createGradient, darkenColor, OUTLINE } from '../paint';
 import { buildFibers } from '../parts/capMarks';
-import type { FormRenderer, Point, Random, Surface } from '../types';
+import { buildFanOutline, createFan, createFanLip } from '../parts/fan';
+import type { FormRenderer, Surface } from '../types';
 
-const BASE: Point = [0, 2];
-
-// Ordered from the back of the rosette to its front.
+// Ordered from the bottom, so that each tier is painted over the one below it.
 const TIERS = [
-  { distance: 66, spread: 0.22, frondCount: 2 },
-  { distance: 58, spread: 0.6, frondCount: 3 },
-  { distance: 49, spread: 0.34, frondCount: 2 },
-  { distance: 50, spread: 0.95, frondCount: 2 },
-  { distance: 36, spread: 0.9, frondCount: 3 },
-  { distance: 43, spread: 1.2, frondCount: 2 },
-  { distance: 23, spread: 0.7, frondCount: 2 },
+  { y: -9, offsets: [-19, 17] },
+  { y: -17, offsets: [-34, -1, 34] },
+  { y: -28, offsets: [-18, 21] },
+  { y: -35, offsets: [-34, 3, 36] },
+  { y: -47, offsets: [-24, 20] },
+  { y: -54, offsets: [-2] },
+  { y: -63, offsets: [-16, 15] },
 ];
-
-function createFrond(center: Point, random: Random): Surface {
-  const disc = createDisc(
-    { center, radiusX: random(13.5, 15.5), radiusY: 8, lobeCount: 5, lobeDepth: 0.13 },
-    random,
-  );
-  const attachment = translatePoint(center, -0.22 * center[0], -4);
-  return (u, v) => interpolatePoint(attachment, disc(u, 1), v);
-}
-
-/** The pale stalk that joins `frond` to the common base. */
-function buildStalk(frond: Surface): string {
-  const left = frond(0.48, 1);
-  const right = frond(0.02, 1);
-  const neck = translatePoint(
-    interpolatePoint(interpolatePoint(left, right, 0.5), BASE, 0.25),
-    0,
-    7,
-  );
-  return buildOutline(
-    [left, translatePoint(neck, -8, 0), translatePoint(BASE, -8, 0)],
-    [translatePoint(BASE, 8, 0), translatePoint(neck, 8, 0), right],
-  );
-}
 
 export const drawRosette: FormRenderer = ({ colors, capSurface }, random) => {
   const markColor = colors.capMarks ?? darkenColor(colors.capCenter, 0.3);
   const buildMarks = (frond: Surface) =>
     capSurface === 'zoned'
-      ? [0.4, 0.6, 0.8].map((v) => buildCurve(sampleRow(frond, v))).join('')
-      : buildFibers(frond, 20, random);
-  return TIERS.map(({ distance, spread, frondCount }) => {
-    const fronds = sampleRange(frondCount, (fraction) =>
-      createFrond(
-        advancePoint(BASE, 0.92 * spread * (2 * fraction - 1), distance + random(-2.5, 2.5)),
+      ? [0.35, 0.55, 0.75].map((v) => buildCurve(sampleRow(frond, v))).join('')
+      : buildFibers(frond, 16, random);
+  const core = createDisc(
+    { center: [0, -30], radiusX: 31, radiusY: 34, lobeCount: 3, lobeDepth: 0 },
+    random,
+  );
+  const tiers = TIERS.flatMap(({ y, offsets }) => {
+    const fronds = offsets.map((x) =>
+      createFan(
+        {
+          attachment: [x, y - 0.12 * Math.abs(x) + random(-3, 3)],
+          radius: random(15, 18),
+          skew: x / 90,
+        },
+        0.12,
         random,
       ),
     );
-    const buildMargins = (v: number) =>
-      fronds.map((frond) => buildCurve(sampleRow(frond, v, 33))).join('');
-    return {
-      shapes: [
-        { path: fronds.map(buildStalk).join(''), fill: colors.underside, ...OUTLINE },
-        {
-          path: buildMargins(1),
-          fill: createGradient('vertical', colors.capCenter, colors.cap),
-          ...OUTLINE,
-        },
-        {
-          path: fronds.map(buildMarks).join(''),
-          stroke: markColor,
-          strokeWidth: 0.5,
-          opacity: 0.5,
-        },
-        { path: buildMargins(0.93), stroke: colors.underside, strokeWidth: 0.7, opacity: 0.8 },
-      ],
-    };
+    const lips = fronds.map((frond) => buildCurve(sampleRow(createFanLip(frond, 1.8), 1)));
+    const tops = fronds.map(buildFanOutline);
+    return [
+      { path: lips.join(''), fill: colors.underside, ...OUTLINE },
+      {
+        path: tops.join(''),
+        fill: createGradient('vertical', colors.capCenter, colors.cap),
+        stroke: markColor,
+        strokeWidth: 0.35,
+      },
+      { path: fronds.map(buildMarks).join(''), stroke: markColor, strokeWidth: 0.55, opacity: 0.5 },
+    ];
   });
+  return [
+    {
+      shapes: [
+        { path: buildLoop(sampleRow(core, 1)), fill: darkenColor(colors.stem, 0.3) },
+        ...tiers,
+      ],
+    },
+  ];
 };

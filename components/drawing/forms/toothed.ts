@@ -8,11 +8,11 @@ import type { FormRenderer } from '../types';
 
 const drawTeeth: TextureRenderer = (surface, color, random) => ({
   path: scatterPoints(surface, 3.2, random)
-    .map((point) => buildSpike(point, translatePoint(point, 0, random(2.6, 4.2)), 0.7))
+    .map((point) => buildSpike(point, translatePoint(point, 0, random(3.4, 5.4)), 0.85))
     .join(''),
   fill: lightenColor(color, 0.3),
-  stroke: darkenColor(color, 0.55),
-  strokeWidth: 0.25,
+  stroke: darkenColor(color, 0.65),
+  strokeWidth: 0.3,
 });
 
 export const drawToothed: FormRenderer = (traits, random) =>

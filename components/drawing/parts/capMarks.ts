@@ -38,7 +38,7 @@ export function buildFibers(surface: Surface, count: number, random: Random): st
 
 function drawSheen({ surface, color, random }: MarkContext): Shape[] {
   return [
-    { path: buildFibers(surface, 18, random), stroke: color, strokeWidth: 0.5, opacity: 0.13 },
+    { path: buildFibers(surface, 18, random), stroke: color, strokeWidth: 1.2, opacity: 0.05 },
   ];
 }
 
@@ -148,7 +148,7 @@ function drawWrinkles({ surface, color, random }: MarkContext): Shape[] {
   const span = sliceSurface(surface, 0.18, 0.96);
   const path = sampleRange(9, (u) =>
     buildCurve(
-      sampleColumn(span, 0.08 + 0.84 * u, 9).map((point) => jitterPoint(point, 1.5, random)),
+      sampleColumn(span, 0.1 + 0.8 * u, 11).map((point) => jitterPoint(point, 1.9, random)),
     ),
   ).join('');
   return [{ path, stroke: color, strokeWidth: 1.1, opacity: 0.7 }];
@@ -158,7 +158,7 @@ const MARK_RENDERERS: Record<DrawingTraits['capSurface'], (context: MarkContext)
   smooth: drawSheen,
   slimy: drawSlime,
   warty: (context) => drawSpots(context, 6, 1.6),
-  patchy: (context) => drawSpots(context, 10, 3.2),
+  patchy: (context) => drawSpots(context, 8, 3.1),
   scaly: (context) => drawScales(context, 4.4, 1.8),
   shaggy: (context) => drawScales(context, 6.4, 3.8),
   fibrous: drawFibers,

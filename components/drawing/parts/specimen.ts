@@ -22,7 +22,14 @@ export interface SpecimenOptions {
   drawTexture: TextureRenderer;
 }
 
-export function hasConcaveCap({ capShape }: DrawingTraits): boolean {
+/** Depth of a concave cap's underside as a fraction of the cap radius. */
+function getUndersideDepth({ form, capShape, decurrent }: DrawingTraits): number {
+  if (!decurrent) return 0.6;
+  if (form === 'trumpet') return 1.7;
+  return capShape === 'funnel' || form === 'chanterelle' ? 1.05 : 0.82;
+}
+
+function hasConcaveCap({ capShape }: DrawingTraits): boolean {
   return capShape === 'depressed' || capShape === 'funnel';
 }
 
@@ -46,11 +53,11 @@ function drawConcaveSpecimen(
   const { capRadius, stemHeight, waviness, drawTexture } = options;
   const stem = drawStemWithVeil(traits, options, random);
   const cap = createConcaveCap({ radius: capRadius, marginY: -stemHeight, waviness }, random);
-  const attachmentV = Math.min(0.7, ((traits.decurrent ? 0.98 : 0.52) * capRadius) / stemHeight);
+  const attachmentV = Math.min(0.7, (getUndersideDepth(traits) * capRadius) / stemHeight);
   const underside = drawConicalUnderside(
     traits,
     {
-      getMarginPoint: (u) => cap(u / 2, 0.98),
+      getMarginPoint: (u) => cap(u / 2, 0.9),
       getStemPoint: (u) => stem.surface(u, attachmentV),
       drawTexture,
     },

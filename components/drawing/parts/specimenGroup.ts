@@ -4,16 +4,11 @@ import { createLayer } from '../paint';
 import { drawLog } from '../scenery/wood';
 import type { Layer, Random } from '../types';
 import { getDomeProfile } from './cap';
-import {
-  drawMatureSpecimen,
-  drawYoungSpecimen,
-  hasConcaveCap,
-  type SpecimenOptions,
-} from './specimen';
+import { drawMatureSpecimen, drawYoungSpecimen, type SpecimenOptions } from './specimen';
 
 type GroupStyle = Pick<SpecimenOptions, 'waviness' | 'drawTexture'>;
 
-const MAX_CAP_HEIGHT = { ovoid: 48, other: 31 };
+const MAX_CAP_HEIGHT = { ovoid: 48, other: 34 };
 
 const PROPORTIONS: Record<DrawingTraits['stemLength'], { capRadius: number; height: number }> = {
   none: { capRadius: 37, height: 62 },

@@ -9,8 +9,8 @@ import {
   scatterPoints,
   sliceSurface,
 } from '../geometry/surfaces';
-import { createGradient, darkenColor, paintBody } from '../paint';
-import type { Point, Random, Shape, Surface } from '../types';
+import { darkenColor, paintBody } from '../paint';
+import type { Gradient, Point, Random, Shape, Surface } from '../types';
 import { buildFibers } from './capMarks';
 
 const EQUAL_PROFILE = [1, 0.96, 1, 1.08, 1.04];
@@ -66,7 +66,7 @@ function drawStemMarks(traits: DrawingTraits, stem: Surface, random: Random): Sh
     case 'netted': {
       const cells = createCells(
         (u, v) => stem(u, 0.82 * v ** 1.3),
-        { columnCount: 9, rowCount: 11, coverage: 1 },
+        { columnCount: 9, rowCount: 13, coverage: 1 },
         random,
       );
       return {
@@ -122,6 +122,15 @@ function drawStemMarks(traits: DrawingTraits, stem: Surface, random: Random): Sh
 
 export function drawStem(traits: DrawingTraits, surface: Surface, random: Random): Shape[] {
   const { stem, stemBase = darkenColor(stem, 0.06) } = traits.colors;
-  const fill = createGradient('vertical', stem, stemBase, [0.35, 0.88]);
+  // The first stop is the shadow of the cap.
+  const fill: Gradient = {
+    direction: 'vertical',
+    stops: [
+      { offset: 0, color: darkenColor(stem, 0.22) },
+      { offset: 0.2, color: stem },
+      { offset: 0.4, color: stem },
+      { offset: 0.88, color: stemBase },
+    ],
+  };
   return paintBody(buildSurfaceOutline(surface), fill, [drawStemMarks(traits, surface, random)]);
 }

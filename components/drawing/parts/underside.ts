@@ -21,7 +21,7 @@ import type { Gradient, Point, Random, Shape, Surface } from '../types';
 export type TextureRenderer = (surface: Surface, color: string, random: Random) => Shape;
 
 export const drawGills: TextureRenderer = (surface, color) => {
-  const gillCount = 27;
+  const gillCount = 23;
   const margin = sliceSurface(surface, 0, 0.42);
   const path = sampleRange(gillCount, (u) => {
     const shortGillU = Math.min(1, u + 0.5 / (gillCount - 1));
@@ -33,10 +33,10 @@ export const drawGills: TextureRenderer = (surface, color) => {
 };
 
 export const drawPores: TextureRenderer = (surface, color, random) => ({
-  path: buildDots(scatterPoints(surface, 2.6, random)),
+  path: buildDots(scatterPoints(surface, 2.2, random)),
   stroke: darkenColor(color, 0.45),
-  strokeWidth: 0.55,
-  opacity: 0.65,
+  strokeWidth: 0.65,
+  opacity: 0.7,
 });
 
 export interface UndersideOptions {
@@ -57,7 +57,7 @@ export function drawEllipticUnderside(
   const color = traits.colors.underside;
   const left = getMarginPoint(0);
   const right = getMarginPoint(1);
-  const depth = 0.125 * (right[0] - left[0]);
+  const depth = 0.145 * (right[0] - left[0]);
   // The range omits the top of the ellipse, which the cap hides.
   const surface: Surface = (u, v) => {
     const angle = Math.PI * interpolateNumber(-0.2, 1.2, u);
@@ -86,7 +86,7 @@ export function drawConicalUnderside(
   const surface: Surface = (u, v) => {
     const margin = getMarginPoint(u);
     const stem = getStemPoint(u);
-    const easedV = 1 - (1 - v) ** 2;
+    const easedV = 1 - (1 - v) ** 1.6;
     return [
       interpolateNumber(margin[0], stem[0], traits.decurrent ? easedV : v),
       interpolateNumber(margin[1], stem[1], traits.decurrent ? v : easedV),

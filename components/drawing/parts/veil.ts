@@ -72,9 +72,9 @@ function buildSac(stem: Surface, random: Random): string {
   const height = 0.2 * measureDistance(stem(0.5, 0), base) + 5;
   const getPoint = (x: number, y: number): Point =>
     jitterPoint(translatePoint(base, 0.8 + x * halfWidth, -y * height), 0.4, random);
-  const leftTip = getPoint(-0.92, 1);
-  const notch = getPoint(0.1, 0.58);
-  const rightTip = getPoint(0.98, 0.9);
+  const leftTip = getPoint(-0.88, 1.12);
+  const notch = getPoint(0.25, 0.62);
+  const rightTip = getPoint(0.95, 0.86);
   return buildOutline(
     [
       leftTip,
@@ -86,8 +86,8 @@ function buildSac(stem: Surface, random: Random): string {
       getPoint(0.92, 0.7),
       rightTip,
     ],
-    [rightTip, getPoint(0.5, 0.88), notch],
-    [notch, getPoint(-0.2, 0.9), getPoint(-0.55, 0.82), leftTip],
+    [rightTip, getPoint(0.55, 1.02), notch],
+    [notch, getPoint(0, 0.95), getPoint(-0.35, 0.92), getPoint(-0.6, 1.18), leftTip],
   );
 }
 
@@ -101,7 +101,7 @@ export function drawVolva(traits: DrawingTraits, stem: Surface, random: Random):
       return [paintVeil(buildSurfaceOutline(rim), color)];
     }
     case 'belts': {
-      const path = [0.75, 0.81, 0.87]
+      const path = [0.8, 0.86, 0.92]
         .flatMap((v) => sampleRow(stem, v, 6))
         .map((point) => buildSpot(point, 1.4, 0.95, random))
         .join('');

@@ -9,7 +9,7 @@ import {
   scatterPoints,
   sliceSurface,
 } from '../geometry/surfaces';
-import { INK, OUTLINE, paintBody } from '../paint';
+import { createLayer, INK, OUTLINE, paintBody } from '../paint';
 import type { Layer, Random, Shape, Surface } from '../types';
 
 const BARK = '#9A8468';
@@ -19,7 +19,7 @@ const TRUNK_HALF_WIDTHS = [17, 17.5, 17, 18, 18, 18.5, 20, 28];
 
 /** Extends above the view box, so that the frame crops the trunk. */
 const getTrunkPoint: Surface = (u, v) => [
-  -14 + 3 * v + (2 * u - 1) * interpolateProfile(TRUNK_HALF_WIDTHS, v),
+  3 * v - 2 + (2 * u - 1) * interpolateProfile(TRUNK_HALF_WIDTHS, v),
   150 * (v - 1) + 4 * getCylinderDepth(u),
 ];
 
@@ -30,9 +30,10 @@ const getLogPoint: Surface = (u, v) => [
 
 function drawBark(surface: Surface, furrowCount: number, random: Random): Shape[] {
   const furrows = createArray(furrowCount, (index) => {
-    const startV = random(0, 0.76);
+    const length = random(0.1, 0.24);
+    const startV = Math.min(random(0, 0.95), 0.98 - length);
     const furrow = sampleColumn(
-      sliceSurface(surface, startV, startV + random(0.1, 0.24)),
+      sliceSurface(surface, startV, startV + length),
       (index + 1) / (furrowCount + 1),
       6,
     );
@@ -43,19 +44,18 @@ function drawBark(surface: Surface, furrowCount: number, random: Random): Shape[
   ]);
 }
 
-export function drawTrunk(random: Random): Layer {
-  return { shapes: drawBark(getTrunkPoint, 56, random) };
+export function drawTrunk(x: number, random: Random): Layer {
+  return createLayer(drawBark(getTrunkPoint, 56, random), { x });
 }
 
-export function drawBirchTrunk(random: Random): Layer {
+export function drawBirchTrunk(x: number, random: Random): Layer {
   const lenticels = scatterPoints(getTrunkPoint, 11, random).map((point) =>
     buildSpot(point, random(1.5, 4.5), random(0.3, 0.9), random),
   );
-  return {
-    shapes: paintBody(buildSurfaceOutline(getTrunkPoint), BIRCH_BARK, [
-      { path: lenticels.join(''), fill: INK, opacity: 0.75 },
-    ]),
-  };
+  const shapes = paintBody(buildSurfaceOutline(getTrunkPoint), BIRCH_BARK, [
+    { path: lenticels.join(''), fill: INK, opacity: 0.75 },
+  ]);
+  return createLayer(shapes, { x });
 }
 
 export function drawLog(random: Random): Layer {

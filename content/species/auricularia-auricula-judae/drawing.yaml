@@ -11,7 +11,7 @@ volva: none
 clustered: true
 substrate: wood
 colors:
-  cap: '#A2644C'
-  capCenter: '#5A2E24'
-  underside: '#BC8670'
+  cap: '#AE6A4A'
+  capCenter: '#6E3626'
+  underside: '#CC9678'
   stem: '#A2644C'

@@ -11,9 +11,9 @@ volva: none
 clustered: false
 substrate: leaves
 colors:
-  cap: '#D6B482'
-  capCenter: '#B88E5A'
-  capMarks: '#B08450'
+  cap: '#CFA872'
+  capCenter: '#B58850'
+  capMarks: '#B88C56'
   underside: '#E6DEA4'
   stem: '#C8A878'
   stemMarks: '#FAF3E0'

@@ -13,5 +13,5 @@ substrate: grass
 colors:
   cap: '#F4EEDE'
   capCenter: '#FFFEFA'
-  underside: '#E2D6BA'
+  underside: '#FFFFFC'
   stem: '#F4EEDE'

@@ -1,10 +1,10 @@
 form: gilled
-capShape: bell
+capShape: hemispherical
 capSurface: slimy
 decurrent: false
 stemShape: equal
 stemWidth: medium
-stemLength: short
+stemLength: medium
 stemSurface: smooth
 ring: none
 volva: none

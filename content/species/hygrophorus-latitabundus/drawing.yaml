@@ -11,8 +11,8 @@ volva: none
 clustered: false
 substrate: moss
 colors:
-  cap: '#A39884'
-  capCenter: '#5A4E3C'
+  cap: '#AC9474'
+  capCenter: '#624A34'
   underside: '#F7F3E6'
   stem: '#F3EFE2'
   stemMarks: '#A89C80'

@@ -5,7 +5,7 @@ decurrent: true
 stemShape: equal
 stemWidth: medium
 stemLength: short
-stemSurface: smooth
+stemSurface: pitted
 ring: none
 volva: none
 clustered: false
@@ -16,3 +16,4 @@ colors:
   capMarks: '#C87462'
   underside: '#F5E0CC'
   stem: '#F3DCCC'
+  stemMarks: '#EBC4B2'

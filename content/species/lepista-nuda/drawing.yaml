@@ -11,8 +11,8 @@ volva: none
 clustered: false
 substrate: leaves
 colors:
-  cap: '#A98CB8'
-  capCenter: '#94707A'
-  underside: '#A484C4'
-  stem: '#AE98C6'
+  cap: '#B496B8'
+  capCenter: '#9A7478'
+  underside: '#A88AC4'
+  stem: '#B6A2C8'
   stemMarks: '#E0D6EC'

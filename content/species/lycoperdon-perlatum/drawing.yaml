@@ -12,7 +12,7 @@ clustered: false
 substrate: moss
 colors:
   cap: '#F6EFDC'
-  capCenter: '#E2CFA6'
-  capMarks: '#B89C70'
-  underside: '#EBDFC2'
+  capCenter: '#E8DAB8'
+  capMarks: '#FBF6E8'
+  underside: '#FFFFFC'
   stem: '#F0E6CC'

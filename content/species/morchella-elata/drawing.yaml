@@ -5,7 +5,7 @@ decurrent: false
 stemShape: equal
 stemWidth: stout
 stemLength: short
-stemSurface: dotted
+stemSurface: smooth
 ring: none
 volva: none
 clustered: false

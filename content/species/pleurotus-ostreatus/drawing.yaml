@@ -11,7 +11,7 @@ volva: none
 clustered: true
 substrate: wood
 colors:
-  cap: '#A09C9A'
-  capCenter: '#66666E'
+  cap: '#ACA6A2'
+  capCenter: '#6E6A70'
   underside: '#F3EDDE'
   stem: '#F3EEE0'

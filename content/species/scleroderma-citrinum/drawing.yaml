@@ -14,5 +14,5 @@ colors:
   cap: '#E2C878'
   capCenter: '#EBD696'
   capMarks: '#A67C38'
-  underside: '#C4A456'
+  underside: '#2E2636'
   stem: '#D9C07A'

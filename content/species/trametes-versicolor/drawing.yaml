@@ -11,8 +11,8 @@ volva: none
 clustered: true
 substrate: wood
 colors:
-  cap: '#A07848'
-  capCenter: '#3E342E'
-  capMarks: '#485668'
+  cap: '#CCA46C'
+  capCenter: '#7A5234'
+  capMarks: '#2E3648'
   underside: '#F5EEDA'
   stem: '#A07848'

@@ -1,0 +1,114 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import * as fc from 'fast-check';
+import { parse } from 'yaml';
+
+import {
+  CAP_SHAPES,
+  CAP_SURFACES,
+  drawingTraitsSchema,
+  FORMS,
+  RINGS,
+  STEM_LENGTHS,
+  STEM_SHAPES,
+  STEM_SURFACES,
+  STEM_WIDTHS,
+  SUBSTRATES,
+  VOLVAS,
+} from '@/domain/species/drawingTraits';
+
+import { buildScene } from '../buildScene';
+
+const SPECIES_DIRECTORY = path.join(__dirname, '../../../content/species');
+
+function listSpeciesIds() {
+  return readdirSync(SPECIES_DIRECTORY, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+}
+
+function readTraits(speciesId: string) {
+  const source = readFileSync(path.join(SPECIES_DIRECTORY, speciesId, 'drawing.yaml'), 'utf8');
+  return drawingTraitsSchema.validateSync(parse(source), { strict: true });
+}
+
+const POINT = String.raw`-?\d+(\.\d)? -?\d+(\.\d)?`;
+const PATH_COMMAND = new RegExp(`^([ML]${POINT}|Q${POINT} ${POINT}|h0\\.1|Z)$`);
+
+function isValidPath(pathData) {
+  return (
+    pathData.startsWith('M') &&
+    pathData.split(/(?=[MLQhZ])/).every((command) => PATH_COMMAND.test(command))
+  );
+}
+
+function listShapes(traits) {
+  return buildScene(traits).flatMap((layer) => layer.shapes);
+}
+
+function findInvalidShapes(traits) {
+  return listShapes(traits).filter((shape) => !isValidPath(shape.path));
+}
+
+describe('buildScene', () => {
+  test.each(listSpeciesIds())('produces valid path data for %s', (speciesId) => {
+    expect(findInvalidShapes(readTraits(speciesId))).toEqual([]);
+  });
+
+  // A published catalogue can hold new combinations, and the native path parser rejects NaN.
+  test('produces valid path data for arbitrary trait combinations', () => {
+    const traitsArbitrary = fc.record({
+      form: fc.constantFrom(...FORMS),
+      capShape: fc.constantFrom(...CAP_SHAPES),
+      capSurface: fc.constantFrom(...CAP_SURFACES),
+      decurrent: fc.boolean(),
+      stemShape: fc.constantFrom(...STEM_SHAPES),
+      stemWidth: fc.constantFrom(...STEM_WIDTHS),
+      stemLength: fc.constantFrom(...STEM_LENGTHS),
+      stemSurface: fc.constantFrom(...STEM_SURFACES),
+      ring: fc.constantFrom(...RINGS),
+      volva: fc.constantFrom(...VOLVAS),
+      clustered: fc.boolean(),
+      substrate: fc.constantFrom(...SUBSTRATES),
+      colors: fc.constant(readTraits('boletus-edulis').colors),
+    });
+    fc.assert(
+      fc.property(traitsArbitrary, (traits) => {
+        expect(findInvalidShapes(traits)).toEqual([]);
+      }),
+      { seed: 1, numRuns: 120 },
+    );
+  });
+
+  test('uses at most 40 paths for any species', () => {
+    const pathCounts = listSpeciesIds().map(
+      (speciesId) => listShapes(readTraits(speciesId)).length,
+    );
+    expect(Math.max(...pathCounts)).toBeLessThanOrEqual(40);
+  });
+
+  test('is deterministic', () => {
+    expect(buildScene(readTraits('amanita-muscaria'))).toEqual(
+      buildScene(readTraits('amanita-muscaria')),
+    );
+  });
+
+  test.each(['ring', 'volva'])('adds shapes for the %s of a death cap', (trait) => {
+    const traits = readTraits('amanita-phalloides');
+    const shapeCountWithoutTrait = listShapes({ ...traits, [trait]: 'none' }).length;
+    expect(listShapes(traits).length).toBeGreaterThan(shapeCountWithoutTrait);
+  });
+});
+
+describe('drawingTraitsSchema', () => {
+  const traits = readTraits('boletus-edulis');
+
+  test.each([
+    ['form', { ...traits, form: 'umbrella' }],
+    ['colors.cap', { ...traits, colors: { ...traits.colors, cap: 'brown' } }],
+    ['stemMark', { ...traits, colors: { ...traits.colors, stemMark: '#FFFFFF' } }],
+  ])('names the invalid field %s', (field, invalidTraits) => {
+    expect(() => drawingTraitsSchema.validateSync(invalidTraits)).toThrow(field);
+  });
+});
