@@ -21,14 +21,12 @@ export interface TraitComparison {
   secondValue: TraitValue;
 }
 
-export function compareTraits(first: Species, second: Species) {
-  const comparisons = (Object.keys(TRAIT_READERS) as Trait[]).map((trait): TraitComparison => ({
-    trait,
-    firstValue: TRAIT_READERS[trait](first),
-    secondValue: TRAIT_READERS[trait](second),
-  }));
-  return {
-    differingTraits: comparisons.filter((row) => row.firstValue !== row.secondValue),
-    sharedTraits: comparisons.filter((row) => row.firstValue === row.secondValue),
-  };
+export function findDifferingTraits(first: Species, second: Species): TraitComparison[] {
+  return (Object.keys(TRAIT_READERS) as Trait[])
+    .map<TraitComparison>((trait) => ({
+      trait,
+      firstValue: TRAIT_READERS[trait](first),
+      secondValue: TRAIT_READERS[trait](second),
+    }))
+    .filter(({ firstValue, secondValue }) => firstValue !== secondValue);
 }

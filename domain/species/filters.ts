@@ -24,9 +24,12 @@ export const EMPTY_FILTERS: SpeciesFilters = {
   undersides: [],
 };
 
-export function countActiveFilters(filters: SpeciesFilters): number {
-  const { inSeasonOnly, edibilities, forestTypes, undersides } = filters;
-  return Number(inSeasonOnly) + edibilities.length + forestTypes.length + undersides.length;
+export function countSelectedOptions({
+  edibilities,
+  forestTypes,
+  undersides,
+}: SpeciesFilters): number {
+  return edibilities.length + forestTypes.length + undersides.length;
 }
 
 export function filterSpecies(

@@ -1,3 +1,5 @@
+import type { UnitFormatter } from '@/domain/units/unitFormatter';
+
 const MM_PER_INCH = 25.4;
 const MM_PER_UNIT: Record<string, number> = { mm: 1, cm: 10 };
 
@@ -9,11 +11,11 @@ const METRIC_LENGTH = new RegExp(
 );
 
 /** Rewrites lengths such as "5–12 cm" or "3 mm" in `text` as rounded inches. */
-export function convertLengthsToInches(text: string, language: string): string {
+export function convertLengthsToInches(text: string, { formatNumber }: UnitFormatter): string {
   return text.replace(METRIC_LENGTH, (_match, values: string, unit: string) => {
     const inchValues = values.replace(new RegExp(NUMBER, 'g'), (value) => {
       const inches = (Number(value.replace(',', '.')) * MM_PER_UNIT[unit]) / MM_PER_INCH;
-      return Number(inches.toPrecision(inches < 1 ? 1 : 2)).toLocaleString(language);
+      return formatNumber(Number(inches.toPrecision(inches < 1 ? 1 : 2)), 2);
     });
     return `${inchValues}″`;
   });

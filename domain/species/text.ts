@@ -1,3 +1,4 @@
+import { normalizeName } from './normalizeName';
 import type { Species, SpeciesText } from './types';
 
 /** Returns the texts in `language` (such as "de" or "de-AT"), or in English when it has none. */
@@ -26,4 +27,18 @@ export function mapSpeciesText(
     toxicity: text.toxicity && mapGroup('toxicity', text.toxicity),
     lookAlikeDifferences: mapGroup('lookAlikes', text.lookAlikeDifferences),
   };
+}
+
+/** Compares normalized names, because Intl.Collator is too slow on Hermes for a long list. */
+export function sortByCommonName(allSpecies: Species[], language: string): Species[] {
+  return allSpecies
+    .map((species) => ({
+      species,
+      sortKey: normalizeName(getSpeciesText(species, language).commonName),
+    }))
+    .sort(
+      (first, second) =>
+        Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
+    )
+    .map(({ species }) => species);
 }

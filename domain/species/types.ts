@@ -65,10 +65,13 @@ export interface SpeciesRequirements {
   frostTolerant: boolean;
 }
 
+export const FEATURES = ['cap', 'gills', 'stem', 'flesh', 'sporePrint'] as const;
+export type Feature = (typeof FEATURES)[number];
+
 export interface SpeciesText {
   commonName: string;
   description: string;
-  features: { cap: string; gills: string; stem: string; sporePrint: string; flesh: string };
+  features: Record<Feature, string>;
   habitat: string;
   /** Required for toxic and deadly species and for species with a caution. */
   toxicity: { effect: string; onset: string } | null;

@@ -1,13 +1,13 @@
 import { createSpecies } from '@/test/support/speciesFactory';
 
-import { compareTraits } from '../compareTraits';
+import { findDifferingTraits } from '../compareTraits';
 
 function createSpeciesWithTraits(traits) {
   return createSpecies({ drawing: { ...createSpecies().drawing, ...traits } });
 }
 
-test('separates the traits that differ', () => {
-  const { differingTraits } = compareTraits(
+test('returns only the traits that differ', () => {
+  const differingTraits = findDifferingTraits(
     createSpecies(),
     createSpeciesWithTraits({ volva: 'sac' }),
   );
@@ -19,5 +19,5 @@ test('separates the traits that differ', () => {
 test('two kinds of ring are not a difference', () => {
   const first = createSpeciesWithTraits({ ring: 'band' });
   const second = createSpeciesWithTraits({ ring: 'zone' });
-  expect(compareTraits(first, second).differingTraits).toEqual([]);
+  expect(findDifferingTraits(first, second)).toEqual([]);
 });

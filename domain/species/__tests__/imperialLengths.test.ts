@@ -1,3 +1,5 @@
+import { createUnitFormatter } from '@/domain/units/unitFormatter';
+
 import { convertLengthsToInches } from '../imperialLengths';
 
 test.each([
@@ -8,5 +10,5 @@ test.each([
   ['Hut 0,5–3 cm breit', 'de', 'Hut 0,2–1,2″ breit'],
   ['After 6–24 hours, above 800 m', 'en', 'After 6–24 hours, above 800 m'],
 ])('converts "%s" (%s) to "%s"', (text, language, expected) => {
-  expect(convertLengthsToInches(text, language)).toBe(expected);
+  expect(convertLengthsToInches(text, createUnitFormatter('imperial', language))).toBe(expected);
 });

@@ -1,0 +1,1 @@
+export { PoisoningScreen as default } from '@/components/poisoning/PoisoningScreen';

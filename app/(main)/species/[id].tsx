@@ -1,0 +1,1 @@
+export { SpeciesDetailScreen as default } from '@/components/species/SpeciesDetailScreen';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Column } from '@/components/ui';
+import type { Species } from '@/domain/species/types';
+import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+
+import { SpeciesRow } from './SpeciesRow';
+
+export function LookAlikeList({ species }: { species: Species }) {
+  const { t } = useTranslation('species');
+  const { speciesById } = useCatalog();
+  const getText = useSpeciesText();
+  const { lookAlikeDifferences } = getText(species);
+  const lookAlikes = species.lookAlikeIds.flatMap((id) => speciesById.get(id) ?? []);
+
+  return (
+    <Column gap="sm">
+      <Column>
+        <AppText variant="section">{t('lookAlikes.title')}</AppText>
+        <AppText variant="caption">
+          {t(lookAlikes.length > 0 ? 'lookAlikes.hint' : 'lookAlikes.none')}
+        </AppText>
+      </Column>
+      {lookAlikes.map((lookAlike) => (
+        <SpeciesRow
+          key={lookAlike.id}
+          species={lookAlike}
+          note={lookAlikeDifferences[lookAlike.id]}
+          onPress={() =>
+            router.push({
+              pathname: '/compare',
+              params: { firstId: species.id, secondId: lookAlike.id },
+            })
+          }
+        />
+      ))}
+    </Column>
+  );
+}

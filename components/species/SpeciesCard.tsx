@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText, Column, Icon, Row, Touchable } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
+import type { Species } from '@/domain/species/types';
+import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+import { useTheme } from '@/hooks/useTheme';
+
+import { SpeciesPicture } from './SpeciesPicture';
+import { SpeciesTags } from './SpeciesTags';
+
+interface SpeciesCardProps {
+  species: Species;
+  onPress: () => void;
+  caption?: string;
+  /** Makes the card a radio button. */
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SpeciesCard({ species, onPress, caption, selected, style }: SpeciesCardProps) {
+  const { colors, cardShadow } = useTheme();
+  const getText = useSpeciesText();
+  const boxShadow = selected ? `0 0 0 3px ${colors.primary}` : cardShadow;
+
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: colors.card, boxShadow }, style]}
+    >
+      <SpeciesPicture species={species} style={styles.picture}>
+        <LinearGradient colors={colors.imageGradient} locations={[0, 0.35, 1]} style={styles.names}>
+          <Row gap="xs">
+            {selected && <Icon name="checkmark-circle" size={18} color={colors.onImage} />}
+            <AppText variant="label" color={colors.onImage} android_hyphenationFrequency="normal">
+              {getText(species).commonName}
+            </AppText>
+          </Row>
+          <AppText variant="caption" italic color={colors.onImage} numberOfLines={1}>
+            {species.latinName}
+          </AppText>
+        </LinearGradient>
+      </SpeciesPicture>
+      <Column gap="xs" style={styles.footer}>
+        <SpeciesTags species={species} />
+        {caption ? <AppText variant="caption">{caption}</AppText> : null}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card },
+  picture: {
+    flexGrow: 1,
+    minHeight: 176,
+    justifyContent: 'flex-end',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  names: { padding: spacing.sm, paddingTop: spacing.xl },
+  footer: { padding: spacing.sm },
+});

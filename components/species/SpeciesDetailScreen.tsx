@@ -1,0 +1,55 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Button, Column, Row, Screen } from '@/components/ui';
+import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+
+import { LookAlikeList } from './LookAlikeList';
+import { NeverEatNotice } from './NeverEatNotice';
+import { ProvenanceNote } from './ProvenanceNote';
+import { RequirementsCard } from './RequirementsCard';
+import { FeaturesCard, HabitatCard, NamesCard } from './SpeciesFacts';
+import { SpeciesGallery } from './SpeciesGallery';
+import { SpeciesNotFound } from './SpeciesNotFound';
+import { SpeciesTags } from './SpeciesTags';
+import { ToxicityWarning } from './ToxicityWarning';
+
+export function SpeciesDetailScreen() {
+  const { t } = useTranslation('species');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const species = useCatalog().speciesById.get(id);
+  const getText = useSpeciesText();
+  if (!species) return <SpeciesNotFound />;
+
+  return (
+    <Screen
+      footer={
+        species.supportedForSearch && (
+          <Button
+            icon="search"
+            label={t('detail.findForests')}
+            onPress={() => router.dismissTo({ pathname: '/', params: { speciesId: id } })}
+          />
+        )
+      }
+    >
+      <Column gap="xs">
+        <AppText variant="title">{getText(species).commonName}</AppText>
+        <Row wrap>
+          <AppText italic>{species.latinName}</AppText>
+          <SpeciesTags species={species} />
+        </Row>
+      </Column>
+      <ToxicityWarning species={species} />
+      <NeverEatNotice />
+      <SpeciesGallery species={species} />
+      <FeaturesCard species={species} />
+      <LookAlikeList species={species} />
+      <HabitatCard species={species} />
+      {species.supportedForSearch && <RequirementsCard species={species} />}
+      <NamesCard species={species} />
+      <ProvenanceNote />
+    </Screen>
+  );
+}

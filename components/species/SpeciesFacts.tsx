@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Card } from '@/components/ui';
+import { FEATURES, type Species } from '@/domain/species/types';
+import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+
+import { LabeledText } from './LabeledText';
+import { SeasonStrip } from './SeasonStrip';
+
+export function FeaturesCard({ species }: { species: Species }) {
+  const { t } = useTranslation('species');
+  const getText = useSpeciesText();
+  const { description, features } = getText(species);
+  return (
+    <Card>
+      <AppText variant="section">{t('detail.features')}</AppText>
+      <AppText>{description}</AppText>
+      {FEATURES.map((feature) => (
+        <LabeledText key={feature} label={t(`features.${feature}`)} text={features[feature]} />
+      ))}
+    </Card>
+  );
+}
+
+export function HabitatCard({ species }: { species: Species }) {
+  const { t } = useTranslation(['species', 'common']);
+  const getText = useSpeciesText();
+  const forestTypes = species.forestTypes.map((forestType) =>
+    t(`common:forestTypes.${forestType}`),
+  );
+  const hostTrees = species.hostTrees.map((tree) => t(`hostTrees.${tree}`));
+  const regions = species.regions.map((region) => t(`regions.${region}`));
+  return (
+    <Card>
+      <AppText variant="section">{t('detail.seasonAndHabitat')}</AppText>
+      <SeasonStrip seasonMonths={species.seasonMonths} />
+      <AppText>{getText(species).habitat}</AppText>
+      <LabeledText label={t('filters.forestType')} text={forestTypes.join(', ')} />
+      <LabeledText label={t('detail.hostTrees')} text={hostTrees.join(', ')} />
+      <LabeledText label={t('detail.regions')} text={regions.join(', ')} />
+    </Card>
+  );
+}
+
+export function NamesCard({ species }: { species: Species }) {
+  const { t } = useTranslation('species');
+  const languageNames: Record<string, string | undefined> = t('languages', { returnObjects: true });
+  return (
+    <Card>
+      <AppText variant="section">{t('detail.names')}</AppText>
+      {Object.entries(species.commonNames).map(([language, names]) => (
+        <LabeledText
+          key={language}
+          label={languageNames[language] ?? language.toUpperCase()}
+          text={names.join(', ')}
+        />
+      ))}
+      <LabeledText label={t('detail.synonyms')} text={species.synonyms.join(', ')} italic />
+    </Card>
+  );
+}
