@@ -28,3 +28,16 @@ export const EMULATOR_ENVIRONMENT = {
 export function getFunctionsUrl(host: string): string {
   return `http://${host}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${DEV_REGION}`;
 }
+
+export const FAKE_WEATHER_SETTINGS = {
+  WEATHER_URL: `http://${LOOPBACK_HOST}:${DEV_PORTS.weather}`,
+  // The fake server has no allowance, and all local guests share one address.
+  WEATHER_CALLER_CELLS_PER_DAY: '10000000',
+  WEATHER_TOTAL_CELLS_PER_DAY: '10000000',
+  WEATHER_TOTAL_CELLS_PER_HOUR: '10000000',
+};
+
+export const FAKE_VISION_SETTINGS = {
+  VISION_URL: `http://${LOOPBACK_HOST}:${DEV_PORTS.vision}`,
+  VISION_MODEL: 'sample',
+};

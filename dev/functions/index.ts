@@ -1,0 +1,7 @@
+import { initializeApp } from 'firebase-admin/app';
+
+import { createFunctions } from '@/functions';
+
+import { createDevServerServices } from './devServices';
+
+export = createFunctions(createDevServerServices(initializeApp()));

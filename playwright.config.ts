@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+
+import { DEV_PORTS, LOOPBACK_HOST } from './dev/endpoints';
+import { SAMPLE_ORIGIN } from './dev/forests/sampleArea';
+import { getLaunchOptions } from './test/browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '100%',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://${LOOPBACK_HOST}:${DEV_PORTS.app}`,
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    reducedMotion: 'reduce',
+    permissions: ['geolocation'],
+    geolocation: { latitude: SAMPLE_ORIGIN.lat, longitude: SAMPLE_ORIGIN.lon, accuracy: 10 },
+  },
+});
