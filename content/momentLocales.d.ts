@@ -1,0 +1,2 @@
+// moment publishes no typings for its locale modules.
+declare module 'moment/locale/*';
