@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { OfflinePhotosSetting } from '@/components/species/OfflinePhotosSetting';
+import { Card, Screen } from '@/components/ui';
+
+import { AboutCard } from './AboutCard';
+import { AccountCard } from './AccountCard';
+import { DisplayCard } from './DisplayCard';
+
+export function PreferencesScreen() {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen title={t('title')}>
+      <AccountCard />
+      <DisplayCard />
+      <Card>
+        <OfflinePhotosSetting />
+      </Card>
+      <AboutCard />
+    </Screen>
+  );
+}
