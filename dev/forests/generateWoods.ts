@@ -41,9 +41,9 @@ const LEAF_TYPES: Record<ForestType, string> = {
   mixed: 'mixed',
 };
 const NOISE_OCTAVES = [
-  { frequency: 0.8, amplitude: 1 },
-  { frequency: 2.5, amplitude: 0.5 },
-  { frequency: 8, amplitude: 0.22 },
+  { frequency: 0.9, amplitude: 1.6 },
+  { frequency: 2.5, amplitude: 0.9 },
+  { frequency: 8, amplitude: 0.3 },
 ];
 
 export function offsetCoordinates(
@@ -62,7 +62,7 @@ export function* generateWoods({
   woodCount,
   squareKmPerWood,
 }: LandscapeOptions): Generator<GeneratedWood> {
-  const jitterKm = 0.45 * Math.sqrt(squareKmPerWood);
+  const jitterKm = 0.6 * Math.sqrt(squareKmPerWood);
   // At most a quarter of a wood's share of the land, so that neighbours rarely overlap.
   const maxExtraAreaHa = Math.min(25 * squareKmPerWood, 500);
   for (let seed = 1; seed <= woodCount; seed++) {
@@ -131,5 +131,9 @@ function sampleRadius(seed: number, angle: number): number {
         sampleNoise(seed, frequency * Math.cos(angle), frequency * Math.sin(angle), index),
     0,
   );
-  return Math.exp(exponent);
+  const axisAngle = Math.PI * hashIntegers(seed, 5);
+  const elongation = 1 + 2 * hashIntegers(seed, 6);
+  const ellipseRadius =
+    1 / Math.hypot(Math.cos(angle - axisAngle), elongation * Math.sin(angle - axisAngle));
+  return ellipseRadius * Math.exp(exponent);
 }

@@ -3,6 +3,9 @@ import type { EncodedOutline } from '@/domain/forests/types';
 
 export const MAX_REPLY_BYTES = 170_000;
 
+/** Below this, 200 outlines degrade to triangles. Exceeding MAX_REPLY_BYTES is preferable. */
+export const MIN_OUTLINE_BUDGET_BYTES = 16_000;
+
 const LIMIT_REDUCTION_FACTOR = 0.9;
 
 /**

@@ -1,7 +1,11 @@
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { rankForests } from '@/domain/scoring/rankForests';
 import { getSearchDate } from '@/domain/scoring/week';
-import { MAX_REPLY_BYTES, selectOutlines } from '@/domain/search/replyBudget';
+import {
+  MAX_REPLY_BYTES,
+  MIN_OUTLINE_BUDGET_BYTES,
+  selectOutlines,
+} from '@/domain/search/replyBudget';
 import type { ForestMatch } from '@/domain/search/tileTraversal';
 import type { ScoredForest, ScoredForestList } from '@/domain/search/types';
 import type { Species } from '@/domain/species/types';
@@ -66,9 +70,10 @@ export function buildScoredForestList(
     credits: [...new Set(matches.flatMap((match) => match.region.credits))],
   };
 
+  const remainingBytes = MAX_REPLY_BYTES - ENVELOPE_BYTES - Buffer.byteLength(JSON.stringify(list));
   const outlines = selectOutlines(
     ranking.map(({ match }) => match.forest.outlines),
-    MAX_REPLY_BYTES - ENVELOPE_BYTES - Buffer.byteLength(JSON.stringify(list)),
+    Math.max(remainingBytes, MIN_OUTLINE_BUDGET_BYTES),
   );
   return {
     ...list,
