@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/domain/errorCode';
 import { getPhotoPaths } from '@/domain/journal/journalRow';
 import { listEntries } from '@/domain/journal/listEntries';
 import { createTaskQueue } from '@/domain/journal/taskQueue';
@@ -56,8 +57,12 @@ export function createPhotoCache(context: JournalContext): PhotoCache {
     const entries = listEntries(userId, store.listRows()).slice(0, PREFETCH_ENTRY_COUNT);
     for (const path of entries.flatMap((entry) => entry.photoPaths)) {
       if (signal.aborted) return;
-      // The other device may still be uploading this photo. The next prefetch retries it.
-      await loadPhotoUri(path, signal).catch(() => undefined);
+      try {
+        await loadPhotoUri(path, signal);
+      } catch (error) {
+        // A missing photo may still be uploading. Any other error would repeat for every photo.
+        if (getErrorCode(error) !== 'not-found') return;
+      }
     }
   }
 

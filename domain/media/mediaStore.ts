@@ -4,7 +4,7 @@
  */
 export interface MediaStore {
   put(path: string, bytes: Uint8Array): Promise<void>;
-  /** Resolves to a `data:` or local URI. Rejects when `path` does not exist. */
+  /** Resolves to a `data:` or local URI. Rejects with code `not-found` when `path` does not exist. */
   url(path: string): Promise<string>;
   /** Succeeds when `path` does not exist. */
   remove(path: string): Promise<void>;

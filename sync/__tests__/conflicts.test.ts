@@ -1,0 +1,181 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/clock';
+import { rejectCall } from '@/test/support/journalDevice';
+import {
+  createScenario,
+  dropReply,
+  interceptOnce,
+  runDuringCall,
+  syncInOrder,
+} from '@/test/support/journalScenario';
+
+/** Both devices hold one synced entry and its photo. */
+async function createSharedEntry() {
+  const scenario = await createScenario();
+  const { phone, tablet, backend } = scenario;
+  const id = await phone.addEntry({ photos: [phone.createPhoto('cap')] });
+  await syncInOrder(phone, tablet);
+  await tablet.journal.prefetchPhotos();
+  backend.advanceTime(HOUR_MS);
+  return { ...scenario, id };
+}
+
+describe('an entry is deleted offline on one device', () => {
+  test('it is gone from both devices and the server after they sync', async () => {
+    const { phone, tablet, account, id } = await createSharedEntry();
+    await phone.journal.deleteEntry(id);
+
+    await syncInOrder(tablet, phone, tablet, phone);
+
+    expect(phone.listEntries()).toEqual([]);
+    expect(tablet.listEntries()).toEqual([]);
+    expect(account.listContents()).toEqual([]);
+  });
+
+  test('acceptance check 11: its photos are removed everywhere', async () => {
+    const { phone, tablet, account, id } = await createSharedEntry();
+    await phone.journal.deleteEntry(id);
+
+    await syncInOrder(phone, tablet);
+
+    expect(account.photos.size).toBe(0);
+    expect(phone.photoFiles.files.size).toBe(0);
+    expect(tablet.photoFiles.files.size).toBe(0);
+  });
+
+  test('an earlier edit from the other device does not restore it', async () => {
+    const { phone, tablet, account, backend, id } = await createSharedEntry();
+    await tablet.editEntry(id, { notes: 'earlier' });
+    backend.advanceTime(MINUTE_MS);
+    await phone.journal.deleteEntry(id);
+
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.listEntries()).toEqual([]);
+    expect(account.listContents()).toEqual([]);
+  });
+
+  test('a later edit from the other device restores it with its photos', async () => {
+    const { phone, tablet, backend, id } = await createSharedEntry();
+    await phone.journal.deleteEntry(id);
+    backend.advanceTime(MINUTE_MS);
+    await tablet.editEntry(id, { notes: 'later' });
+
+    await syncInOrder(phone, tablet, phone);
+
+    expect(phone.getEntry(id).notes).toBe('later');
+    expect(await phone.loadPhotoTexts(id)).toEqual(['cap']);
+  });
+});
+
+test('the later action wins even when the earlier one syncs last', async () => {
+  const { phone, tablet, backend, id } = await createSharedEntry();
+  await phone.editEntry(id, { notes: 'earlier' });
+  backend.advanceTime(MINUTE_MS);
+  await tablet.editEntry(id, { notes: 'later' });
+
+  await syncInOrder(tablet, phone);
+
+  expect(phone.getEntry(id).notes).toBe('later');
+});
+
+test('a later edit that lands between the read and the write of a push is kept', async () => {
+  const { phone, tablet, account, backend, id } = await createSharedEntry();
+  await phone.editEntry(id, { notes: 'earlier' });
+  backend.advanceTime(MINUTE_MS);
+  await tablet.editEntry(id, { notes: 'later' });
+  phone.interceptNetwork = interceptOnce(
+    'putRevision',
+    runDuringCall(() => tablet.runSync()),
+  );
+
+  await syncInOrder(phone, phone);
+
+  expect(account.listContents()).toMatchObject([{ notes: 'later' }]);
+});
+
+test('a queued photo is still uploaded after another device edits the entry', async () => {
+  const { phone, tablet } = await createScenario();
+  const id = await phone.addEntry({ photos: [phone.createPhoto('cap')] });
+  phone.interceptNetwork = interceptOnce('put', rejectCall);
+  await syncInOrder(phone, tablet);
+  await tablet.editEntry(id, { notes: 'edited' });
+
+  await syncInOrder(tablet, phone);
+
+  expect(await tablet.loadPhotoTexts(id)).toEqual(['cap']);
+});
+
+test('the winner of a conflict removes the photos that only the loser listed', async () => {
+  const { phone, tablet, account, backend, id } = await createSharedEntry();
+  await tablet.editEntry(id, {}, [tablet.createPhoto('stem')]);
+  backend.advanceTime(MINUTE_MS);
+  await phone.journal.deleteEntry(id);
+
+  await syncInOrder(tablet, phone);
+
+  expect(account.photos.size).toBe(0);
+});
+
+test('a restored entry gets its photo back from the deleting device, if it still has it', async () => {
+  const { phone, tablet, backend } = await createScenario();
+  const id = await phone.addEntry({ photos: [phone.createPhoto('cap')] });
+  await syncInOrder(phone, tablet);
+  await phone.journal.deleteEntry(id);
+  phone.interceptNetwork = interceptOnce('remove', dropReply);
+  backend.advanceTime(MINUTE_MS);
+  await tablet.editEntry(id, { notes: 'later' });
+
+  await syncInOrder(phone, tablet, phone);
+
+  expect(await tablet.loadPhotoTexts(id)).toEqual(['cap']);
+});
+
+describe("one device's clock is wrong", () => {
+  test('an entry from a device that is a day fast syncs with the true time', async () => {
+    const { phone, tablet, backend } = await createScenario();
+    phone.clockSkewMs = DAY_MS;
+    const id = await phone.addEntry();
+
+    await syncInOrder(phone, tablet);
+
+    expect(Date.parse(tablet.getEntry(id).updatedAt)).toBe(backend.clock.getTime());
+  });
+
+  test.each([
+    ['the earlier device is a day fast', DAY_MS, 0],
+    ['the later device is a day slow', 0, -DAY_MS],
+  ])('the later edit wins when %s', async (_description, phoneSkewMs, tabletSkewMs) => {
+    const { phone, tablet, backend, id } = await createSharedEntry();
+    phone.clockSkewMs = phoneSkewMs;
+    tablet.clockSkewMs = tabletSkewMs;
+    await phone.editEntry(id, { notes: 'earlier' });
+    backend.advanceTime(MINUTE_MS);
+    await tablet.editEntry(id, { notes: 'later' });
+
+    await syncInOrder(phone, tablet, phone);
+
+    expect(phone.getEntry(id).notes).toBe('later');
+  });
+
+  test('an edit is not dated in the future when the clock is corrected before the sync', async () => {
+    const { phone, backend } = await createScenario();
+    phone.clockSkewMs = DAY_MS;
+    const id = await phone.addEntry();
+    phone.clockSkewMs = 0;
+
+    await phone.runSync();
+
+    expect(Date.parse(phone.getEntry(id).updatedAt)).toBe(backend.clock.getTime());
+  });
+
+  test('an edit always replaces the revision that it was made on', async () => {
+    const { phone, account, id } = await createSharedEntry();
+    phone.clockSkewMs = -DAY_MS;
+    await phone.editEntry(id, { notes: 'edited' });
+    phone.clockSkewMs = 0;
+
+    await phone.runSync();
+
+    expect(account.listContents()).toMatchObject([{ notes: 'edited' }]);
+  });
+});
