@@ -1,0 +1,16 @@
+import { GoogleMapView } from '@/components/map/GoogleMapView';
+import { NativeDateTimeField } from '@/components/ui/NativeDateTimeField';
+import type { PlatformServices } from '@/context/services';
+import { shareReport } from '@/device/expertReport';
+import { createPhotoFiles } from '@/device/photoFiles';
+import { shareFile } from '@/device/shareFile';
+
+export function createPlatformServices(): PlatformServices {
+  return {
+    photoFiles: createPhotoFiles(),
+    MapView: GoogleMapView,
+    DateTimeField: NativeDateTimeField,
+    shareFile,
+    shareReport,
+  };
+}
