@@ -1,0 +1,1 @@
+export { WhereToGoScreen as default } from '@/components/search/WhereToGoScreen';

@@ -1,0 +1,1 @@
+export { ForestScreen as default } from '@/components/forest/ForestScreen';

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LimitingFactorTags } from '@/components/score/LimitingFactorTags';
+import { ScoreBadge } from '@/components/score/ScoreBadge';
+import { AccentRow, AppText, Column, Icon, Row, Tag } from '@/components/ui';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { useForestLabel } from '@/hooks/search/useForestLabel';
+import type { ForestResult } from '@/hooks/search/useRankedForests';
+import { useBandAppearance } from '@/hooks/useBandAppearance';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+
+interface ForestRowProps {
+  result: ForestResult;
+  origin: Coordinates;
+  onPress: (forestId: string) => void;
+}
+
+export const ForestRow = memo(function ForestRow({ result, origin, onPress }: ForestRowProps) {
+  const { forest, score, limitingFactors } = result;
+  const { t } = useTranslation(['search', 'common']);
+  const { colors } = useTheme();
+  const { formatArea } = useFormatter();
+  const { formatOffset, getForestLabel } = useForestLabel();
+  const band = useBandAppearance()(score?.band);
+  const hasTags = limitingFactors.length > 0 || forest.access !== undefined;
+
+  return (
+    <AccentRow testID="forest-row" accentColor={band.color} onPress={() => onPress(forest.id)}>
+      <ScoreBadge score={score} />
+      <Column fill gap="xs">
+        <Column>
+          <AppText variant="heading">{getForestLabel(forest, origin)}</AppText>
+          <AppText variant="label">{`${band.label} · ${formatOffset(origin, forest.centroid)}`}</AppText>
+          <AppText variant="caption">{`${t(`common:forestTypes.${forest.forestType ?? 'unmapped'}`)} · ${formatArea(forest.areaHa)}`}</AppText>
+        </Column>
+        {hasTags && (
+          <Row wrap gap="xs">
+            {forest.access && (
+              <Tag tone="danger" icon="lock-closed" label={t(`access.${forest.access}`)} />
+            )}
+            <LimitingFactorTags factors={limitingFactors} />
+          </Row>
+        )}
+      </Column>
+      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+    </AccentRow>
+  );
+});

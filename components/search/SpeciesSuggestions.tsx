@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { NeverEatNotice } from '@/components/species/NeverEatNotice';
+import { SpeciesCard } from '@/components/species/SpeciesCard';
+import { AppText, Column } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import type { SpeciesSuggestion } from '@/domain/planning/speciesOrder';
+import type { SearchForm } from '@/hooks/search/useSearchForm';
+import { useSpeciesSuggestions } from '@/hooks/search/useSpeciesSuggestions';
+
+export function SpeciesSuggestions({ form }: { form: SearchForm }) {
+  const { t } = useTranslation(['search', 'common']);
+  const { suggestions, origin } = useSpeciesSuggestions();
+  if (suggestions.length === 0) return null;
+  const isRanked = suggestions[0].score !== null;
+
+  function getCaption({ score, limitingFactors }: SpeciesSuggestion): string {
+    if (!score) return t('availability.inSeason');
+    const factorLabels = limitingFactors.map((factor) => t(`limitingFactors.${factor}.title`));
+    const summary = t('suggestions.conditions', {
+      band: t(`common:bands.${score.band}`),
+      total: score.total,
+    });
+    return [summary, ...factorLabels].join(' · ');
+  }
+
+  function searchForSpecies(speciesId: string): void {
+    if (origin) form.searchFromOrigin(origin, speciesId);
+    else void form.searchFromCurrentLocation(speciesId);
+  }
+
+  return (
+    <Column style={styles.section}>
+      <AppText variant="section">{t('suggestions.title')}</AppText>
+      <AppText variant="caption">
+        {isRanked ? t('suggestions.ranked') : t('suggestions.unranked')}
+      </AppText>
+      <FlatList
+        horizontal
+        data={suggestions}
+        keyExtractor={({ species }) => species.id}
+        initialNumToRender={3}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+        renderItem={({ item }) => (
+          <SpeciesCard
+            species={item.species}
+            caption={getCaption(item)}
+            onPress={() => searchForSpecies(item.species.id)}
+            style={styles.card}
+          />
+        )}
+      />
+      <NeverEatNotice compact />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.sm },
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  card: { width: 156 },
+});

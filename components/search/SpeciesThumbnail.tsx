@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SpeciesDrawing } from '@/components/drawing/SpeciesDrawing';
+import { radii } from '@/constants/theme';
+import type { Species } from '@/domain/species/types';
+
+export function SpeciesThumbnail({ species, size }: { species: Species; size: number }) {
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      <SpeciesDrawing traits={species.drawing} width={size} height={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { borderRadius: radii.button, overflow: 'hidden' },
+});

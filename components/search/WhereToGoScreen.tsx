@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { PinPickerSheet } from '@/components/map/PinPickerSheet';
+import { OfflineBanner, Screen } from '@/components/ui';
+import { useSearchForm } from '@/hooks/search/useSearchForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { RecentSearches } from './RecentSearches';
+import { SearchCard } from './SearchCard';
+import { Shortcuts } from './Shortcuts';
+import { SpeciesSuggestions } from './SpeciesSuggestions';
+
+export function WhereToGoScreen() {
+  const { t } = useTranslation('search');
+  const form = useSearchForm();
+  const isOnline = useIsOnline();
+  return (
+    <Screen title={t('home.title')}>
+      <Shortcuts />
+      <OfflineBanner message={t('home.offline')} />
+      <SearchCard form={form} />
+      {isOnline && <SpeciesSuggestions form={form} />}
+      <RecentSearches />
+      <PinPickerSheet
+        visible={form.pinPicker !== null}
+        initialPin={form.lastOrigin}
+        locationFailure={form.pinPicker?.locationFailure}
+        confirmLabel={t('home.searchFromPin')}
+        onConfirm={(pin) => form.searchFromOrigin(pin)}
+        onClose={form.closePinPicker}
+      />
+    </Screen>
+  );
+}

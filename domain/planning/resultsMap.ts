@@ -1,0 +1,54 @@
+import { decodeOutline } from '@/domain/forests/outline';
+import type { EncodedOutline } from '@/domain/forests/types';
+import { computeDistanceKm, type Coordinates } from '@/domain/geo/coordinates';
+
+/** Room for the badge and the outline of the farthest forest. */
+const MARGIN_FRACTION = 0.1;
+const MIN_MARGIN_KM = 1;
+const MAX_BADGE_COUNT = 5;
+/** One badge's width as a fraction of the map's radius, on a phone. */
+const BADGE_SPACING_FRACTION = 0.25;
+
+interface LocatedResult {
+  forest: { centroid: Coordinates; distanceKm: number };
+}
+
+const ringsByOutline = new WeakMap<EncodedOutline, Coordinates[][]>();
+
+/** Returns the same array for the same `outline`, so that recoloring a polygon does not rebuild it. */
+export function getOutlineRings(outline: EncodedOutline): Coordinates[][] {
+  const rings = ringsByOutline.get(outline) ?? decodeOutline(outline);
+  ringsByOutline.set(outline, rings);
+  return rings;
+}
+
+export function computeResultsRadiusKm(results: LocatedResult[]): number {
+  const farthestKm = Math.max(...results.map(({ forest }) => forest.distanceKm));
+  return farthestKm + Math.max(MIN_MARGIN_KM, farthestKm * MARGIN_FRACTION);
+}
+
+/** The first few of `rankedResults` whose badges do not overlap each other. */
+export function pickBadgeResults<Result extends LocatedResult>(
+  rankedResults: Result[],
+  mapRadiusKm: number,
+): Result[] {
+  const minSpacingKm = mapRadiusKm * BADGE_SPACING_FRACTION;
+  const picked: Result[] = [];
+  for (const result of rankedResults) {
+    if (picked.length === MAX_BADGE_COUNT) break;
+    const isClear = picked.every(
+      ({ forest }) => computeDistanceKm(forest.centroid, result.forest.centroid) >= minSpacingKm,
+    );
+    if (isClear) picked.push(result);
+  }
+  return picked;
+}
+
+/** `results` must not be empty. */
+export function findNearestResult<Result extends LocatedResult>(
+  results: Result[],
+  point: Coordinates,
+): Result {
+  const distancesKm = results.map(({ forest }) => computeDistanceKm(forest.centroid, point));
+  return results[distancesKm.indexOf(Math.min(...distancesKm))];
+}

@@ -1,0 +1,79 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+
+import { requestCurrentLocation, type LocationFailure } from '@/device/location';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { encodeSearchParams } from '@/domain/planning/searchParams';
+import { updateLastSearch, useLastSearch } from '@/stores/searchStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { useSearchableSpecies } from './useSearchableSpecies';
+
+export type SearchForm = ReturnType<typeof useSearchForm>;
+
+export function useSearchForm() {
+  const params = useLocalSearchParams<{ speciesId?: string }>();
+  const lastSearch = useLastSearch();
+  const radiusKm = useSettingsStore((settings) => settings.lastRadiusKm);
+  const { options, getCaption } = useSearchableSpecies(lastSearch.origin);
+  const [isLocating, setIsLocating] = useState(false);
+  const [pinPicker, setPinPicker] = useState<{ locationFailure?: LocationFailure } | null>(null);
+  const requestIdRef = useRef(0);
+  const species = options.find(({ id }) => id === lastSearch.speciesId) ?? options[0];
+
+  const cancelLocationRequest = useCallback(() => {
+    requestIdRef.current += 1;
+    setIsLocating(false);
+  }, []);
+
+  // A position that arrives after the user has left Home must not open Results.
+  useFocusEffect(useCallback(() => cancelLocationRequest, [cancelLocationRequest]));
+
+  // Species detail links here with `speciesId`, which is applied once.
+  useFocusEffect(
+    useCallback(() => {
+      if (!params.speciesId) return;
+      updateLastSearch({ speciesId: params.speciesId });
+      router.setParams({ speciesId: undefined });
+    }, [params.speciesId]),
+  );
+
+  function searchFromOrigin(origin: Coordinates, speciesId = species.id): void {
+    setPinPicker(null);
+    updateLastSearch({ speciesId, origin });
+    router.navigate({
+      pathname: '/results',
+      params: encodeSearchParams({ speciesId, origin, radiusKm }),
+    });
+  }
+
+  async function searchFromCurrentLocation(speciesId = species.id): Promise<void> {
+    const requestId = ++requestIdRef.current;
+    updateLastSearch({ speciesId });
+    setIsLocating(true);
+    const result = await requestCurrentLocation('approximate');
+    if (requestId !== requestIdRef.current) return;
+    setIsLocating(false);
+    if (result.status === 'success') searchFromOrigin(result.coordinates, speciesId);
+    else setPinPicker({ locationFailure: result.status });
+  }
+
+  function openPinPicker(): void {
+    cancelLocationRequest();
+    setPinPicker({});
+  }
+
+  return {
+    species,
+    options,
+    getCaption,
+    radiusKm,
+    lastOrigin: lastSearch.origin,
+    isLocating,
+    pinPicker,
+    openPinPicker,
+    closePinPicker: () => setPinPicker(null),
+    searchFromOrigin,
+    searchFromCurrentLocation,
+  };
+}

@@ -1,0 +1,26 @@
+import type { Coordinates } from '@/domain/geo/coordinates';
+
+import { createAccountStore } from './createAccountStore';
+
+interface LastSearch {
+  speciesId: string | null;
+  origin: Coordinates | null;
+}
+
+const store = createAccountStore<LastSearch>({
+  name: 'lastSearch',
+  version: 1,
+  initialData: { speciesId: null, origin: null },
+});
+
+/** The species and origin that Home and Weather start from. */
+export function useLastSearch(): LastSearch {
+  return store.useStore((state) => state.data);
+}
+
+export function updateLastSearch(changes: Partial<LastSearch>): void {
+  const applyChanges = (lastSearch: LastSearch) => ({ ...lastSearch, ...changes });
+  // These are form values, so they apply at once and even when storage is full.
+  store.useStore.setState(({ data }) => ({ data: applyChanges(data) }));
+  store.updateData(applyChanges).catch(() => undefined);
+}
