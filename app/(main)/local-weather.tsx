@@ -1,0 +1,1 @@
+export { LocalWeatherScreen as default } from '@/components/weather/LocalWeatherScreen';
