@@ -13,6 +13,7 @@ export function useJournalSync(): void {
   const services = useServices();
   const isOnline = useIsOnline();
   const userId = useSessionStore((session) => session.user?.uid);
+  const isRestoring = useSessionStore((session) => session.isRestoring);
   const journal = useJournalState((state) => state.journal);
 
   useEffect(() => {
@@ -22,8 +23,9 @@ export function useJournalSync(): void {
   }, [userId, services]);
 
   useEffect(() => {
-    journal?.setSyncEnabled(isOnline);
-  }, [journal, isOnline]);
+    // There is no ID token until Firebase has restored the session.
+    journal?.setSyncEnabled(isOnline && !isRestoring);
+  }, [journal, isOnline, isRestoring]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

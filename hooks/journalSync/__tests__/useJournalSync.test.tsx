@@ -68,7 +68,7 @@ async function renderJournal() {
 beforeEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
-  useSessionStore.setState({ status: 'guest', user: null });
+  useSessionStore.setState({ status: 'guest', user: null, isRestoring: false });
 });
 
 test('a save syncs at once while online', async () => {
@@ -84,6 +84,17 @@ test('a save made offline syncs on reconnect', async () => {
   expect(result.current.unsyncedCount).toBe(1);
 
   await act(async () => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(result.current.unsyncedCount).toBe(0));
+});
+
+test('a save made while the session is being restored syncs afterwards', async () => {
+  useSessionStore.setState({ isRestoring: true });
+  const { result, saveFind } = await renderJournal();
+  await saveFind();
+  expect(result.current.unsyncedCount).toBe(1);
+
+  await act(async () => useSessionStore.setState({ isRestoring: false }));
 
   await waitFor(() => expect(result.current.unsyncedCount).toBe(0));
 });
