@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, OfflineBanner } from '@/components/ui';
+import { AppText, Banner, Button, OfflineBanner } from '@/components/ui';
 import { getErrorCode } from '@/domain/errorCode';
 import { openJournalForm, type Specimen } from '@/hooks/identify/specimen';
-import type { Analysis } from '@/hooks/identify/useAnalysis';
+import { useAnalysis } from '@/hooks/identify/useAnalysis';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -13,17 +13,17 @@ import { ProgressPage } from './ProgressPage';
 import { ResultPage } from './ResultPage';
 
 interface AnalysisFlowProps {
-  analysis: Analysis;
+  userId: string;
   /** Null while there are no photos to analyse. */
   specimen: Specimen | null;
-  subtitle: string;
+  subtitle?: string;
   titleAction: ReactNode;
   /** The photos, shown before the analysis and after a failure. */
   children: ReactNode;
 }
 
 export function AnalysisFlow({
-  analysis,
+  userId,
   specimen,
   subtitle,
   titleAction,
@@ -31,7 +31,7 @@ export function AnalysisFlow({
 }: AnalysisFlowProps) {
   const { t } = useTranslation(['identify', 'common']);
   const isOnline = useIsOnline();
-  const { state, analysePhotos, resetAnalysis } = analysis;
+  const { state, startAnalysis, resetAnalysis } = useAnalysis(userId, specimen?.fileKeys ?? []);
 
   if (specimen && state.status === 'done') {
     return (
@@ -53,21 +53,26 @@ export function AnalysisFlow({
       icon={hasFailed ? 'refresh' : 'scan'}
       label={hasFailed ? t('common:actions.retry') : t('analyse')}
       disabled={!specimen || !isOnline}
-      onPress={() => specimen && analysePhotos(specimen.fileKeys)}
+      onPress={startAnalysis}
+    />
+  );
+  const saveButton = specimen?.source === 'draft' && (
+    <Button
+      variant={isOnline ? 'link' : 'primary'}
+      label={t('saveUnidentified')}
+      onPress={() => openJournalForm(specimen)}
     />
   );
   return (
     <IdentifyPage subtitle={subtitle} titleAction={titleAction} actions={analyseButton}>
       <OfflineBanner message={t(`offline.${specimen?.source ?? 'draft'}`)} />
-      {hasFailed && isOnline && <FailureBanner error={state.error} />}
+      {!isOnline && saveButton}
+      {isOnline && hasFailed && <FailureBanner error={state.error} />}
       {children}
-      {specimen?.source === 'draft' && (
-        <Button
-          variant={isOnline ? 'link' : 'primary'}
-          label={t('saveUnidentified')}
-          onPress={() => openJournalForm(specimen)}
-        />
-      )}
+      <AppText variant="caption" centered>
+        {t('disclosure')}
+      </AppText>
+      {isOnline && saveButton}
     </IdentifyPage>
   );
 }

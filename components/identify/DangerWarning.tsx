@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Card, Column, Icon, Row } from '@/components/ui';
+import { lightTheme } from '@/constants/theme';
 import type { Taxon } from '@/domain/identify/types';
 import { useTaxonName } from '@/hooks/identify/useTaxonName';
-import { useTheme } from '@/hooks/useTheme';
 
 const MAX_NAMED_TAXA = 4;
+// The dark theme's danger color is pink, and this warning must be red in both themes.
+const { danger, onDanger } = lightTheme.colors;
 
 export function DangerWarning({ dangerousTaxa }: { dangerousTaxa: Taxon[] }) {
   const { t } = useTranslation('identify');
-  const { danger, onDanger } = useTheme().colors;
   const getTaxonName = useTaxonName();
   return (
     <Card role="alert" aria-live="assertive" style={{ backgroundColor: danger }}>

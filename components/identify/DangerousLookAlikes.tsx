@@ -40,18 +40,21 @@ export function DangerousLookAlikes({ species }: { species: Species }) {
             style={[styles.lookAlike, { borderLeftColor: colors.danger }]}
           >
             <Row wrap>
-              <AppText variant="heading">{name}</AppText>
-              <HazardTag hazard={getSpeciesHazard(lookAlike)} />
+              <Column gap="xs" style={styles.name}>
+                <AppText variant="label">{name}</AppText>
+                <HazardTag hazard={getSpeciesHazard(lookAlike)} />
+              </Column>
+              <Button
+                variant="link"
+                label={t('candidate.compare')}
+                aria-label={t('candidate.compareWith', { name })}
+                onPress={() => router.push({ pathname: '/compare', params })}
+                style={styles.link}
+              />
             </Row>
-            <AppText>{getSpeciesText(species).lookAlikeDifferences[lookAlike.id]}</AppText>
-            <Button
-              variant="link"
-              icon="git-compare-outline"
-              label={t('candidate.compare')}
-              aria-label={t('candidate.compareWith', { name })}
-              onPress={() => router.push({ pathname: '/compare', params })}
-              style={styles.link}
-            />
+            <AppText variant="caption" color={colors.text}>
+              {getSpeciesText(species).lookAlikeDifferences[lookAlike.id]}
+            </AppText>
           </Column>
         );
       })}
@@ -61,5 +64,6 @@ export function DangerousLookAlikes({ species }: { species: Species }) {
 
 const styles = StyleSheet.create({
   lookAlike: { borderLeftWidth: 3, paddingLeft: spacing.md },
-  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  name: { flexGrow: 1, flexBasis: 130 },
+  link: { paddingHorizontal: 0 },
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/ui';
 import { createDraftSpecimen } from '@/hooks/identify/specimen';
-import { useAnalysis } from '@/hooks/identify/useAnalysis';
 import { useIdentifyDraft } from '@/hooks/identify/useIdentifyDraft';
 import { useJournalEntry } from '@/hooks/journalSync/useJournalEntry';
 
@@ -17,34 +16,28 @@ import { SavedBanner } from './SavedBanner';
 export function DraftIdentification({ userId }: { userId: string }) {
   const { t } = useTranslation('identify');
   const { isLoading, draft, addPhotos, removePhoto, clearDraft } = useIdentifyDraft(userId);
-  const analysis = useAnalysis(userId);
   const specimen = draft && createDraftSpecimen(draft);
   const isSaved = useJournalEntry(draft?.id) !== undefined;
 
-  async function discardDraft(): Promise<void> {
-    await clearDraft();
-    analysis.resetAnalysis();
-  }
-
   const {
-    mutate: discardSavedDraft,
+    mutate: clearSavedDraft,
     reset: hideSavedBanner,
     isSuccess: wasSaved,
-  } = useMutation({ mutationFn: discardDraft });
+  } = useMutation({ mutationFn: clearDraft });
 
   // The saved entry has its own copies of the photos.
   useEffect(() => {
-    if (isSaved) discardSavedDraft();
-  }, [isSaved, discardSavedDraft]);
+    if (isSaved) clearSavedDraft();
+  }, [isSaved, clearSavedDraft]);
 
   useFocusEffect(useCallback(() => hideSavedBanner, [hideSavedBanner]));
 
   return (
     <AnalysisFlow
-      analysis={analysis}
+      userId={userId}
       specimen={specimen}
-      subtitle={t('subtitle.draft')}
-      titleAction={specimen && <DiscardDraftButton onDiscard={discardDraft} />}
+      subtitle={specimen ? undefined : t('subtitle.draft')}
+      titleAction={specimen && <DiscardDraftButton onDiscard={clearDraft} />}
     >
       {wasSaved && !specimen && <SavedBanner />}
       {isLoading ? (

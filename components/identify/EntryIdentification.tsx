@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Card, ErrorState, LoadingState } from '@/components/ui';
 import type { JournalEntry } from '@/domain/journal/types';
-import { useAnalysis } from '@/hooks/identify/useAnalysis';
 import { useEntrySpecimen } from '@/hooks/identify/useEntrySpecimen';
 
 import { AnalysisFlow } from './AnalysisFlow';
@@ -11,11 +10,10 @@ import { SpecimenPhotos } from './SpecimenPhotos';
 
 export function EntryIdentification({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation('identify');
-  const analysis = useAnalysis(entry.userId);
   const { specimen, download } = useEntrySpecimen(entry);
   return (
     <AnalysisFlow
-      analysis={analysis}
+      userId={entry.userId}
       specimen={download.isSuccess ? specimen : null}
       subtitle={t('subtitle.entry')}
       titleAction={

@@ -19,7 +19,7 @@ interface AnalysisDependencies {
   readPhoto(fileKey: string): Promise<Uint8Array>;
   identifyPhotos(photoKeys: string[]): Promise<IdentifyResponse>;
   createUuid(): string;
-  onStateChange(state: AnalysisState): void;
+  onStateChange(fileKeys: string[], state: AnalysisState): void;
 }
 
 /** Uploads and analyses photos, and tracks the uploads so that they can be reused or removed. */
@@ -44,15 +44,15 @@ export function createAnalysisSession(dependencies: AnalysisDependencies) {
     try {
       const photoKeys: string[] = [];
       for (const [photoIndex, fileKey] of fileKeys.entries()) {
-        onStateChange({ status: 'uploading', photoIndex });
+        onStateChange(fileKeys, { status: 'uploading', photoIndex });
         photoKeys.push(uploadedPathsByFileKey.get(fileKey) ?? (await uploadPhoto(fileKey)));
       }
-      onStateChange({ status: 'analysing' });
-      onStateChange({ status: 'done', response: await identifyPhotos(photoKeys) });
+      onStateChange(fileKeys, { status: 'analysing' });
+      onStateChange(fileKeys, { status: 'done', response: await identifyPhotos(photoKeys) });
     } catch (error) {
       // An upload has expired, so the retry must upload again.
       if (getErrorCode(error) === 'not-found') uploadedPathsByFileKey.clear();
-      onStateChange({ status: 'failed', error });
+      onStateChange(fileKeys, { status: 'failed', error });
     }
   }
 
@@ -65,7 +65,7 @@ export function createAnalysisSession(dependencies: AnalysisDependencies) {
   return {
     analysePhotos(fileKeys: string[]): Promise<void> {
       // Reported before queueing, because a removal can still be running.
-      onStateChange({ status: 'uploading', photoIndex: 0 });
+      onStateChange(fileKeys, { status: 'uploading', photoIndex: 0 });
       return enqueueTask(() => analysePhotos(fileKeys));
     },
     /** Waits for a running analysis, which still needs its uploads. */

@@ -8,7 +8,7 @@ const INFLECTION_PATTERN = /(us|um|is|es|as|ii|a|e|i|s)$/;
 
 const GENUS_PATTERN = /^[a-z]{2,20}(a|[^o]us|um|[aeio]s|ps|on|x|ster|ber|[bm]e|phe)$/;
 const EPITHET_PATTERN =
-  /^[a-z]{2,22}(a|[^o]us|um|is|i|ae|[ae]ns|es|ps|x|on|[ijln]or|[bfgt]er|[ai]le|are|ense|forme|stre|une)$/;
+  /^([a-z]{2,14}-)?[a-z]{2,22}(a|[^o]us|um|is|i|ae|[ae]ns|es|ps|x|on|[ijln]or|[bfgt]er|[ai]le|are|ense|forme|stre|une)$/;
 
 /** Prose, in the catalog's languages, that ends like a Latin word. */
 const PROSE_PATTERN =
@@ -26,12 +26,16 @@ export function createNameKey(words: string[]): string {
 }
 
 /**
- * Returns the binomial or bare genus that `words` begins with, or null when the words do not have
+ * Returns the binomial or bare genus that `text` begins with, or null when its words do not have
  * Latin endings. Later words are discarded, so prose cannot follow the name onto the screen.
  */
-export function parseScientificName(words: string[]): string | null {
-  const [genus = '', epithet] = words;
-  const name = words.slice(0, 2).join(' ');
+export function parseScientificName(text: string): string | null {
+  const [genus = '', ...laterWords] = splitNameWords(text);
+  const hyphenatedEpithet = laterWords.slice(0, 2).join('-');
+  const epithet = text.toLowerCase().includes(hyphenatedEpithet)
+    ? hyphenatedEpithet
+    : laterWords[0];
+  const name = `${genus} ${epithet}`.trim();
   const hasLatinEndings = GENUS_PATTERN.test(genus) && (!epithet || EPITHET_PATTERN.test(epithet));
   if (!hasLatinEndings || PROSE_PATTERN.test(name)) return null;
   return name[0].toUpperCase() + name.slice(1);

@@ -53,8 +53,9 @@ function findHazardousTaxa(index: NameIndex, words: string[]): Taxon[] {
     .filter((taxon) => taxon.hazard !== null);
 }
 
-/** Matches the start of `words`, so an author citation or a variety can follow. */
-function findScientificTaxon(index: NameIndex, words: string[]): Taxon | null {
+/** Matches the start of `text`, so an author citation or a variety can follow. */
+function findScientificTaxon(index: NameIndex, text: string): Taxon | null {
+  const words = splitNameWords(text);
   // A hyphenated epithet is two words.
   for (const wordCount of [3, 2]) {
     const entry = index.get(createNameKey(words.slice(0, wordCount)));
@@ -62,7 +63,7 @@ function findScientificTaxon(index: NameIndex, words: string[]): Taxon | null {
   }
   const firstWordEntry = index.get(createNameKey(words.slice(0, 1)));
   const isKnownGenus = firstWordEntry && firstWordEntry.kind !== 'common';
-  const name = parseScientificName(words);
+  const name = parseScientificName(text);
   if (isKnownGenus && (name === null || words.length === 1)) return firstWordEntry.taxon;
   return name === null ? null : { speciesId: null, name, hazard: null };
 }
@@ -73,7 +74,7 @@ function findNamedTaxon(index: NameIndex, text: string): Taxon | undefined {
   if (entry) return entry.taxon;
   return text
     .split(SEGMENT_SEPARATOR)
-    .flatMap((segment) => findScientificTaxon(index, splitNameWords(segment)) ?? [])[0];
+    .flatMap((segment) => findScientificTaxon(index, segment) ?? [])[0];
 }
 
 export function resolveName(index: NameIndex, text: string): ResolvedName {

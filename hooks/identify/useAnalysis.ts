@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { createAnalysisSession, type AnalysisState } from '@/domain/identify/analysisSession';
@@ -9,12 +9,15 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { readPhotoFile } from './specimen';
 
-export type Analysis = ReturnType<typeof useAnalysis>;
-
 /** The calling component must be keyed by `userId`. */
-export function useAnalysis(userId: string) {
+export function useAnalysis(userId: string, fileKeys: string[]) {
   const { mediaStore, photoFiles } = useServices();
-  const [state, setState] = useState<AnalysisState>({ status: 'draft' });
+  // Keyed by photo set, so that a late result is never shown beside other photos.
+  const [states, setStates] = useState<Partial<Record<string, AnalysisState>>>({});
+
+  function storeState(analysedFileKeys: string[], state: AnalysisState): void {
+    setStates((current) => ({ ...current, [analysedFileKeys.join()]: state }));
+  }
 
   async function readPhoto(fileKey: string): Promise<Uint8Array> {
     const bytes = await readPhotoFile(photoFiles, fileKey);
@@ -29,17 +32,22 @@ export function useAnalysis(userId: string) {
       readPhoto,
       identifyPhotos,
       createUuid: randomUUID,
-      onStateChange: setState,
+      onStateChange: storeState,
     }),
   );
 
   // The cleanup runs on every way of leaving, which includes opening the journal form.
   useFocusEffect(useCallback(() => session.removeUploads, [session]));
 
-  function resetAnalysis(): void {
-    setState({ status: 'draft' });
-    void session.removeUploads();
-  }
+  const hasPhotos = fileKeys.length > 0;
+  useEffect(() => {
+    if (!hasPhotos) void session.removeUploads();
+  }, [hasPhotos, session]);
 
-  return { state, analysePhotos: session.analysePhotos, resetAnalysis };
+  const state: AnalysisState = states[fileKeys.join()] ?? { status: 'draft' };
+  return {
+    state,
+    startAnalysis: () => session.analysePhotos(fileKeys),
+    resetAnalysis: () => setStates({}),
+  };
 }

@@ -13,7 +13,7 @@ function createFixture() {
     identifyPhotos,
     readPhoto: async (fileKey) => Buffer.from(fileKey),
     createUuid: randomUUID,
-    onStateChange: (state) => statuses.push(state.status),
+    onStateChange: (_fileKeys, state) => statuses.push(state.status),
   });
   const listUploadedFileKeys = () => mediaStore.put.mock.calls.map(([, bytes]) => String(bytes));
   return { session, mediaStore, identifyPhotos, statuses, listUploadedFileKeys };

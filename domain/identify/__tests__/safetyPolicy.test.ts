@@ -129,6 +129,10 @@ describe('name matching', () => {
     ]);
   });
 
+  test('keeps a hyphenated epithet whole', () => {
+    expect(applyToNames({ 'Boletus rex-veris': 0.5 }).candidates[0].name).toBe('Boletus rex-veris');
+  });
+
   test('keeps only the genus when prose follows it', () => {
     expect(applyToNames({ 'Boletus edible': 0.5 }).candidates[0].name).toBe('Boletus');
   });
