@@ -1,0 +1,50 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useServices } from '@/context/ServicesContext';
+import { createEntrySchema } from '@/domain/journalForm/entrySchema';
+import type { FormSetup } from '@/domain/journalForm/formSetup';
+import { convertToEntryInput, type EntryFormValues } from '@/domain/journalForm/formValues';
+import { linkTypedSpecies } from '@/domain/journalForm/linkSpecies';
+import { useJournalActions } from '@/hooks/journalSync/useJournalActions';
+import { useCatalog } from '@/hooks/species/useCatalog';
+
+import { useDraftAutosave } from './useDraftAutosave';
+
+/** `onClose` runs after a save, a delete or a discard. A failure leaves the form as it is. */
+export function useEntryForm(setup: FormSetup, onClose: () => void) {
+  const { clock } = useServices();
+  const catalog = useCatalog();
+  const journal = useJournalActions();
+  const resolver = useMemo(() => yupResolver(createEntrySchema(clock)), [clock]);
+  const form = useForm<EntryFormValues>({ resolver, defaultValues: setup.initialValues });
+  const { hasAutosaveFailed, closeDraft } = useDraftAutosave(form, setup);
+
+  const { mutate, isPending, isSuccess, isError } = useMutation({
+    mutationFn: async (writeJournal: (() => Promise<void>) | null) => {
+      await writeJournal?.();
+      await closeDraft();
+    },
+  });
+
+  function closeForm(writeJournal: (() => Promise<void>) | null): void {
+    mutate(writeJournal, { onSuccess: onClose });
+  }
+
+  function saveValues(values: EntryFormValues): Promise<void> {
+    const species = linkTypedSpecies(values.species, catalog.species);
+    return journal.saveEntry(convertToEntryInput(setup.entryId, { ...values, species }));
+  }
+
+  return {
+    form,
+    hasAutosaveFailed,
+    isClosing: isPending || isSuccess,
+    hasWriteFailed: isError,
+    saveEntry: () => form.handleSubmit((values) => closeForm(() => saveValues(values)))(),
+    deleteEntry: () => closeForm(() => journal.deleteEntry(setup.entryId)),
+    discardChanges: () => closeForm(null),
+  };
+}
