@@ -5,10 +5,18 @@ import { setGlobalOptions } from 'firebase-functions/options';
 
 import { systemClock } from '@/domain/time/clock';
 import { createFunctions } from '@/functions';
+import { DEFAULT_FUNCTIONS_REGION } from '@/release/appSettings';
 
 import { createFirestoreBlobStore } from './firestoreBlobStore';
+import { parseSecretSettings } from './secretSettings';
 
-setGlobalOptions({ maxInstances: 10, memory: '512MiB' });
+// buildFunctions inlines FUNCTIONS_REGION and SECRET_SETTINGS.
+setGlobalOptions({
+  region: process.env.FUNCTIONS_REGION || DEFAULT_FUNCTIONS_REGION,
+  memory: '512MiB',
+  // Guests can call the functions, so only this limit bounds the bill.
+  maxInstances: 10,
+});
 
 const app = initializeApp();
 const firestore = getFirestore(app);
@@ -19,5 +27,5 @@ export = createFunctions({
   blobStore: createFirestoreBlobStore(firestore),
   clock: systemClock,
   settings: process.env,
-  secrets: { weather: ['WEATHER_KEY'], vision: ['VISION_KEY'] },
+  secrets: parseSecretSettings(process.env.SECRET_SETTINGS),
 });
