@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
 
 import type { Settings } from '../../functions/services';
 
@@ -14,25 +14,22 @@ export const withBuildSettings: ConfigPlugin<Settings> = (config, environment) =
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
   const isDevelopmentBuild = settings.APP_VARIANT === 'development';
-  const requiredNames = isDevelopmentBuild ? [] : listStoreSettings(settings);
-  const variant = isDevelopmentBuild
+  const sharedNames = isDevelopmentBuild ? [] : listStoreSettings(settings);
+
+  config = isDevelopmentBuild
     ? createDevelopmentVariant(config)
     : createStoreVariant(config, settings);
-
-  return withPlugins(addMapKeys(variant, settings), [
-    [
-      withSettingsCheck,
-      { platform: 'ios', settings, requiredNames: [...requiredNames, 'GOOGLE_MAPS_IOS_KEY'] },
-    ],
-    [
-      withSettingsCheck,
-      {
-        platform: 'android',
-        settings,
-        requiredNames: [...requiredNames, 'GOOGLE_MAPS_ANDROID_KEY'],
-      },
-    ],
-  ]);
+  config = addMapKeys(config, settings);
+  config = withSettingsCheck(config, {
+    platform: 'ios',
+    settings,
+    requiredNames: [...sharedNames, 'GOOGLE_MAPS_IOS_KEY'],
+  });
+  return withSettingsCheck(config, {
+    platform: 'android',
+    settings,
+    requiredNames: [...sharedNames, 'GOOGLE_MAPS_ANDROID_KEY'],
+  });
 };
 
 function listStoreSettings(settings: Settings): string[] {
