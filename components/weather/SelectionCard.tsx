@@ -11,9 +11,9 @@ import type { Coordinates } from '@/domain/geo/coordinates';
 import type { Species } from '@/domain/species/types';
 import { useSearchableSpecies } from '@/hooks/search/useSearchableSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/hooks/useTheme';
+import { useLocationLabel } from '@/hooks/weather/useLocationLabel';
 
 import { SelectionRow } from './SelectionRow';
 
@@ -32,7 +32,7 @@ export function SelectionCard({
 }: SelectionCardProps) {
   const { t } = useTranslation('weather');
   const { colors } = useTheme();
-  const { formatCoordinates } = useFormatter();
+  const locationLabel = useLocationLabel(location);
   const getSpeciesText = useSpeciesText();
   const isOnline = useIsOnline();
   const { options, getCaption } = useSearchableSpecies(location);
@@ -52,7 +52,7 @@ export function SelectionCard({
         <SelectionRow
           thumbnail={<Icon name="location" color={colors.primary} />}
           label={t('location')}
-          value={formatCoordinates(location)}
+          value={locationLabel}
           disabled={!isOnline}
           onPress={() => setOpenPicker('location')}
         />

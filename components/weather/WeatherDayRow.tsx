@@ -43,7 +43,7 @@ export function WeatherDayRow({ title, date, weather, requirements }: WeatherDay
             })}
           </AppText>
         </Column>
-        <Icon name={day.precipMm ? 'rainy' : 'umbrella-closed-variant'} color={rainColor} />
+        <Icon name={day.precipMm ? 'rainy' : 'umbrella-outline'} color={rainColor} />
         <AppText variant="heading" color={rainColor}>
           {formatMeasurement(day.precipMm, formatRain)}
         </AppText>

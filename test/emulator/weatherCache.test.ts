@@ -1,7 +1,17 @@
 import { MINUTE_MS } from '@/domain/time/clock';
+import { getCellKey } from '@/domain/weather/cell';
+import { createForestFunctions } from '@/functions/forests';
 import { acquireLeases, readCellRecords } from '@/functions/weather/cellStore';
 import { createWeatherCache } from '@/functions/weather/weatherCache';
-import { GUEST, listCellKeys, startWeatherBackend } from '@/test/support/weatherBackend';
+import { TEST_ORIGIN } from '@/test/support/forestDataset';
+import { importForestFixtures } from '@/test/support/forestFixtures';
+import { SEARCH_SPECIES_ID } from '@/test/support/searchBackend';
+import {
+  createGuestRequest,
+  GUEST,
+  listCellKeys,
+  startWeatherBackend,
+} from '@/test/support/weatherBackend';
 import { sendJson } from '@/test/support/weatherUpstream';
 
 jest.mock('firebase-functions/logger');
@@ -108,6 +118,22 @@ describe('caching', () => {
 describe('concurrent calls', () => {
   beforeEach(() => {
     backend.upstream.sendResponse = (response, body) => setTimeout(sendJson, 200, response, body);
+  });
+
+  test('50 searches of one cold area, each in its own instance, fetch each cell once', async () => {
+    await importForestFixtures(backend.services.firestore, TEST_ORIGIN);
+    const request = createGuestRequest({
+      speciesId: SEARCH_SPECIES_ID,
+      origin: TEST_ORIGIN,
+      radiusKm: 25,
+    });
+
+    const responses = await runConcurrently(50, () =>
+      createForestFunctions(backend.services).searchForests.run(request),
+    );
+
+    expect(backend.upstream.requestedCellKeys).toEqual([getCellKey(TEST_ORIGIN)]);
+    expect(responses.filter(({ forests }) => forests[0].score === null)).toEqual([]);
   });
 
   test('50 instances with overlapping areas fetch each cell once', async () => {
