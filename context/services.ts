@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { WatchHeading } from '@/device/positionWatch';
 import type { SharedTextFile } from '@/device/shareFile';
 import type { MediaStore } from '@/domain/media/mediaStore';
 import type { PhotoFiles } from '@/domain/media/photoFiles';
@@ -22,6 +23,7 @@ export interface PlatformServices {
   DateTimeField: ComponentType<DateTimeFieldProps>;
   shareFile: (file: SharedTextFile) => Promise<void>;
   shareReport: (html: string) => Promise<void>;
+  watchHeading: WatchHeading;
 }
 
 /** Dependencies that an entry point injects into the app. */

@@ -3,6 +3,7 @@ import { NativeDateTimeField } from '@/components/ui/NativeDateTimeField';
 import type { PlatformServices } from '@/context/services';
 import { shareReport } from '@/device/expertReport';
 import { createPhotoFiles } from '@/device/photoFiles';
+import { watchHeading } from '@/device/positionWatch';
 import { shareFile } from '@/device/shareFile';
 
 export function createPlatformServices(): PlatformServices {
@@ -12,5 +13,6 @@ export function createPlatformServices(): PlatformServices {
     DateTimeField: NativeDateTimeField,
     shareFile,
     shareReport,
+    watchHeading,
   };
 }

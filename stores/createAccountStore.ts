@@ -25,6 +25,7 @@ export function createAccountStore<Data>({
     status: 'loading',
     data: initialData,
   }));
+  const guestKey = getAccountKey(null, name);
   let activeKey: string | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -49,6 +50,11 @@ export function createAccountStore<Data>({
     if (key === activeKey) useStore.setState(state);
   }
 
+  async function writeData(key: string, data: Data): Promise<void> {
+    await AsyncStorage.setItem(key, JSON.stringify({ version, data }));
+    publishState(key, { status: 'ready', data });
+  }
+
   function getSessionKey(): string {
     return getAccountKey(useSessionStore.getState().user?.uid ?? null, name);
   }
@@ -65,10 +71,20 @@ export function createAccountStore<Data>({
   /** Rejects, and changes nothing, when the row cannot be read or written. */
   function updateData(transform: (data: Data) => Data): Promise<void> {
     const key = getSessionKey();
-    return enqueueTask(async () => {
-      const data = transform(await readData(key));
-      await AsyncStorage.setItem(key, JSON.stringify({ version, data }));
-      publishState(key, { status: 'ready', data });
+    return enqueueTask(async () => writeData(key, transform(await readData(key))));
+  }
+
+  function readGuestData(): Promise<Data> {
+    return readData(guestKey);
+  }
+
+  /** Merges the guest's row into the signed-in account's, then removes it. A guest keeps the row. */
+  async function adoptGuestData(merge: (ownData: Data, guestData: Data) => Data): Promise<void> {
+    const key = getSessionKey();
+    if (key === guestKey) return;
+    await enqueueTask(async () => {
+      await writeData(key, merge(await readData(key), await readGuestData()));
+      await AsyncStorage.removeItem(guestKey);
     });
   }
 
@@ -80,5 +96,5 @@ export function createAccountStore<Data>({
   useSessionStore.subscribe(followSession);
   followSession();
 
-  return { useStore, updateData, reloadData };
+  return { useStore, updateData, reloadData, readGuestData, adoptGuestData };
 }

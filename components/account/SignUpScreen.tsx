@@ -2,14 +2,21 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { signUpSchema } from '@/domain/account/credentials';
+import { signUpSchema, type Credentials } from '@/domain/account/credentials';
 import { registerUser } from '@/firebase/auth';
 import { useCredentialsForm } from '@/hooks/account/useCredentialsForm';
 import { useReturnWhenSignedIn } from '@/hooks/account/useReturnWhenSignedIn';
+import { adoptGuestPlaces } from '@/stores/savedGuestData';
 
 import { AuthPage } from './AuthPage';
 import { EmailField, PasswordField } from './CredentialFields';
 import { SubmitSection } from './SubmitSection';
+
+async function registerGuest(credentials: Credentials): Promise<void> {
+  await registerUser(credentials);
+  // The account exists either way. After a failure, GuestPlacesBanner offers the move again.
+  await adoptGuestPlaces().catch(() => undefined);
+}
 
 export function SignUpScreen() {
   const { t } = useTranslation('account');
@@ -17,7 +24,7 @@ export function SignUpScreen() {
   const form = useCredentialsForm({
     schema: signUpSchema,
     initialEmail: email,
-    onSubmit: registerUser,
+    onSubmit: registerGuest,
   });
   useReturnWhenSignedIn();
 

@@ -1,28 +1,36 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ForestFinds } from '@/components/journal/ForestFinds';
 import { DataCredits } from '@/components/results/DataCredits';
 import { SeasonBanner } from '@/components/results/SeasonBanner';
+import { ForestShortcuts } from '@/components/saved/ForestShortcuts';
+import { OwnForestTypeCard } from '@/components/saved/OwnForestTypeCard';
+import { WatchedSpeciesCard } from '@/components/saved/WatchedSpeciesCard';
 import { DayStrip } from '@/components/score/DayStrip';
 import { Banner, Screen } from '@/components/ui';
 import type { ForestArea } from '@/domain/forests/types';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { assessForest, measureCell } from '@/domain/scoring/assessment';
+import { assessDates } from '@/domain/saved/forecast';
+import { applyOwnForestType } from '@/domain/saved/ownForestTypes';
 import type { Species } from '@/domain/species/types';
 import { getCellKey } from '@/domain/weather/cell';
 import type { CellWeather } from '@/domain/weather/types';
 import { useForestLabel } from '@/hooks/search/useForestLabel';
 import { useResultDates, type ResultWeather } from '@/hooks/search/useResultDates';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
+import { useOwnForestTypes } from '@/stores/forestTypeStore';
+import { useSavedForest } from '@/stores/savedForestStore';
 
 import { ForestActions } from './ForestActions';
 import { ForestFacts } from './ForestFacts';
 import { ScoreCard } from './ScoreCard';
 
 interface ForestDetailProps {
-  forest: ForestArea;
+  /** Without the user's own forest type. */
+  mappedForest: ForestArea;
   species: Species;
-  origin: Coordinates | null;
+  origin: Coordinates;
   weather: ResultWeather;
   credits: string[];
   initialDate?: string;
@@ -30,7 +38,7 @@ interface ForestDetailProps {
 }
 
 export function ForestDetail({
-  forest,
+  mappedForest,
   species,
   origin,
   weather,
@@ -41,26 +49,33 @@ export function ForestDetail({
   const { t } = useTranslation('search');
   const { getForestLabel } = useForestLabel();
   const { commonName } = useSpeciesText()(species);
-  const { today, dates, selectedDate, selectDate } = useResultDates(
-    origin ?? forest.centroid,
-    weather,
-    initialDate,
-  );
+  const { today, dates, selectedDate, selectDate } = useResultDates(origin, weather, initialDate);
+  const forest = applyOwnForestType(mappedForest, useOwnForestTypes());
+  const saved = useSavedForest(forest.id);
 
+  const forestLabel = getForestLabel(forest, origin);
   const cellKey = getCellKey(forest.centroid);
-  const cellWeather: CellWeather | undefined = weather.weatherCells[cellKey];
-  const days = dates.map((date) => ({
-    date,
-    ...assessForest(species, forest.forestType, measureCell(species, cellKey, cellWeather, date)),
-  }));
+  const cellWeather: CellWeather | null = weather.weatherCells[cellKey] ?? null;
+  const days = assessDates(species, forest, cellWeather, dates);
   const selectedDay = days[dates.indexOf(selectedDate)];
 
   return (
     <Screen
-      title={getForestLabel(forest, origin)}
+      title={forestLabel}
       subtitle={t('forest.subtitle', { species: commonName })}
       footer={<ForestActions centroid={forest.centroid} speciesId={species.id} />}
     >
+      <ForestShortcuts
+        forestLabel={forestLabel}
+        draft={{
+          forest: mappedForest,
+          speciesIds: [species.id],
+          origin,
+          searchedAt: weather.computedAt,
+          weather: cellWeather,
+          credits,
+        }}
+      />
       {status}
       {forest.access && (
         <Banner
@@ -80,8 +95,11 @@ export function ForestDetail({
         onSelectDate={selectDate}
         timestamp={cellWeather?.fetchedAt ?? weather.computedAt}
       />
-      <ScoreCard day={selectedDay} species={species} forestType={forest.forestType} />
+      <ScoreCard day={selectedDay} species={species} forest={forest} />
+      <OwnForestTypeCard mappedForest={mappedForest} />
+      {saved && <WatchedSpeciesCard saved={saved} />}
       <ForestFacts forest={forest} origin={origin} band={selectedDay.score?.band} />
+      <ForestFinds forest={forest} />
       <Banner tone="neutral" message={t('forest.disclaimer')} />
       <DataCredits credits={credits} />
     </Screen>

@@ -1,5 +1,6 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PendingSearch } from '@/components/results/PendingSearch';
@@ -8,40 +9,59 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { LoadingState, Screen } from '@/components/ui';
 import { parseSearchParams, type SearchParams } from '@/domain/planning/searchParams';
 import type { SearchRequest } from '@/domain/search/types';
+import { useRetainedSavedForest } from '@/hooks/saved/useRetainedSavedForest';
 import { useCachedSearches } from '@/hooks/search/useCachedSearches';
 import { useDistantSearch, useForestSearch } from '@/hooks/search/useForestSearch';
 import { useCatalog } from '@/hooks/species/useCatalog';
+import { useAccountId } from '@/hooks/useAccountId';
+import { savedForestStore } from '@/stores/savedForestStore';
 
 import { ForestDetail } from './ForestDetail';
+import { SavedForestDetail } from './SavedForestDetail';
 
-/** Without search parameters, the forest opens from the newest cached search that holds it. */
+type ForestRouteParams = Partial<SearchParams> & { id: string; date?: string };
+
 export function ForestScreen() {
-  const { id, date, ...searchParams } = useLocalSearchParams<
-    Partial<SearchParams> & { id: string; date?: string }
-  >();
+  const params = useLocalSearchParams<ForestRouteParams>();
+  const accountId = useAccountId();
+  return <ResolvedForest key={`${accountId}/${params.id}`} params={params} />;
+}
+
+/** Without search parameters, a forest opens from its saved copy, or else from a cached search. */
+function ResolvedForest({ params: { id, date, ...searchParams } }: { params: ForestRouteParams }) {
+  const saved = useRetainedSavedForest(id);
+  const isSavedLoading = savedForestStore.useStore((state) => state.status === 'loading');
   const isRestoring = useIsRestoring();
   const cachedSearch = useCachedSearches().find(({ response }) =>
     response.forests.some((forest) => forest.id === id),
   );
-  const request = parseSearchParams(searchParams) ?? cachedSearch?.request;
+  const request = parseSearchParams(searchParams) ?? (saved ? null : cachedSearch?.request);
+  const savedDetail = saved && (
+    <SavedForestDetail saved={saved} speciesId={searchParams.speciesId} initialDate={date} />
+  );
 
-  if (request) return <SearchedForest forestId={id} request={request} initialDate={date} />;
-  if (isRestoring)
+  if (isSavedLoading || isRestoring) {
     return (
       <Screen>
         <LoadingState />
       </Screen>
     );
-  return <ForestNotFound />;
+  }
+  if (!request) return savedDetail ?? <ForestNotFound />;
+  return (
+    <SearchedForest forestId={id} request={request} initialDate={date} fallback={savedDetail} />
+  );
 }
 
 interface SearchedForestProps {
   forestId: string;
   request: SearchRequest;
   initialDate?: string;
+  /** Shown when the search does not hold the forest. */
+  fallback: ReactNode;
 }
 
-function SearchedForest({ forestId, request, initialDate }: SearchedForestProps) {
+function SearchedForest({ forestId, request, initialDate, fallback }: SearchedForestProps) {
   const search = useForestSearch(request);
   const distantSearch = useDistantSearch(request);
   const species = useCatalog().speciesById.get(request.speciesId);
@@ -51,7 +71,7 @@ function SearchedForest({ forestId, request, initialDate }: SearchedForestProps)
     if (!query.data || !forest || !species) continue;
     return (
       <ForestDetail
-        forest={forest}
+        mappedForest={forest}
         species={species}
         origin={request.origin}
         weather={query.data}
@@ -61,6 +81,7 @@ function SearchedForest({ forestId, request, initialDate }: SearchedForestProps)
       />
     );
   }
+  if (fallback) return fallback;
   return search.data ? (
     <ForestNotFound />
   ) : (

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui';
-import type { ForestType } from '@/domain/forests/types';
+import type { PersonalizedForest } from '@/domain/saved/ownForestTypes';
 import { HUMIDITY_WINDOW_DAYS, TEMPERATURE_WINDOW_DAYS } from '@/domain/scoring/conditions';
 import type { Conditions, Score } from '@/domain/scoring/types';
 import type { Species } from '@/domain/species/types';
+import { useForestTypeLabel } from '@/hooks/saved/useForestTypeLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ScorePart } from './ScorePart';
@@ -13,12 +14,13 @@ interface ScoreBreakdownProps {
   score: Score;
   conditions: Conditions;
   species: Species;
-  forestType: ForestType | null;
+  forest: PersonalizedForest;
 }
 
-export function ScoreBreakdown({ score, conditions, species, forestType }: ScoreBreakdownProps) {
+export function ScoreBreakdown({ score, conditions, species, forest }: ScoreBreakdownProps) {
   const { t } = useTranslation(['search', 'common']);
   const { formatRain, formatTemperature, formatTemperatureRange, formatPercent } = useFormatter();
+  const getTypeLabel = useForestTypeLabel();
   const rainSplit = t('breakdown.rainSplit', {
     fallen: formatRain(conditions.fallenRainMm),
     forecast: formatRain(conditions.forecastRainMm),
@@ -62,7 +64,7 @@ export function ScoreBreakdown({ score, conditions, species, forestType }: Score
         score={score}
         part="forestPts"
         icon="forest"
-        actual={t(`common:forestTypes.${forestType ?? 'unmapped'}`)}
+        actual={getTypeLabel(forest)}
         requirement={t('breakdown.growsIn', {
           value: species.forestTypes.map((type) => t(`common:forestTypes.${type}`)).join(', '),
         })}

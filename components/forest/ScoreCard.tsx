@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITING_FACTOR_ICONS } from '@/components/score/LimitingFactorTags';
 import { ScoreBadge } from '@/components/score/ScoreBadge';
 import { AppText, Banner, Card, Column, Divider, Row } from '@/components/ui';
-import type { ForestType } from '@/domain/forests/types';
+import type { PersonalizedForest } from '@/domain/saved/ownForestTypes';
 import type { DayAssessment } from '@/domain/scoring/week';
 import type { Species } from '@/domain/species/types';
 import { useBandAppearance } from '@/hooks/useBandAppearance';
@@ -14,13 +14,13 @@ import { ScoreBreakdown } from './ScoreBreakdown';
 interface ScoreCardProps {
   day: DayAssessment;
   species: Species;
-  forestType: ForestType | null;
+  forest: PersonalizedForest;
 }
 
 export function ScoreCard({
   day: { date, score, conditions, limitingFactors },
   species,
-  forestType,
+  forest,
 }: ScoreCardProps) {
   const { t } = useTranslation('search');
   const { formatWeekdayAndDate } = useFormatter();
@@ -50,12 +50,7 @@ export function ScoreCard({
       {score && conditions && (
         <>
           <Divider />
-          <ScoreBreakdown
-            score={score}
-            conditions={conditions}
-            species={species}
-            forestType={forestType}
-          />
+          <ScoreBreakdown score={score} conditions={conditions} species={species} forest={forest} />
         </>
       )}
     </Card>

@@ -5,6 +5,7 @@ import { LimitingFactorTags } from '@/components/score/LimitingFactorTags';
 import { ScoreBadge } from '@/components/score/ScoreBadge';
 import { AccentRow, AppText, Column, Icon, Row, Tag } from '@/components/ui';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { useForestTypeLabel } from '@/hooks/saved/useForestTypeLabel';
 import { useForestLabel } from '@/hooks/search/useForestLabel';
 import type { ForestResult } from '@/hooks/search/useRankedForests';
 import { useBandAppearance } from '@/hooks/useBandAppearance';
@@ -19,10 +20,11 @@ interface ForestRowProps {
 
 export const ForestRow = memo(function ForestRow({ result, origin, onPress }: ForestRowProps) {
   const { forest, score, limitingFactors } = result;
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const { colors } = useTheme();
   const { formatArea } = useFormatter();
   const { formatOffset, getForestLabel } = useForestLabel();
+  const typeLabel = useForestTypeLabel()(forest);
   const band = useBandAppearance()(score?.band);
   const hasTags = limitingFactors.length > 0 || forest.access !== undefined;
 
@@ -33,7 +35,7 @@ export const ForestRow = memo(function ForestRow({ result, origin, onPress }: Fo
         <Column>
           <AppText variant="heading">{getForestLabel(forest, origin)}</AppText>
           <AppText variant="label">{`${band.label} · ${formatOffset(origin, forest.centroid)}`}</AppText>
-          <AppText variant="caption">{`${t(`common:forestTypes.${forest.forestType ?? 'unmapped'}`)} · ${formatArea(forest.areaHa)}`}</AppText>
+          <AppText variant="caption">{`${typeLabel} · ${formatArea(forest.areaHa)}`}</AppText>
         </Column>
         {hasTags && (
           <Row wrap gap="xs">

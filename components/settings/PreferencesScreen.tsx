@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AlertThresholdSetting } from '@/components/alerts/AlertThresholdSetting';
 import { OfflinePhotosSetting } from '@/components/species/OfflinePhotosSetting';
 import { Card, Screen } from '@/components/ui';
 
@@ -13,6 +14,7 @@ export function PreferencesScreen() {
     <Screen title={t('title')}>
       <AccountCard />
       <DisplayCard />
+      <AlertThresholdSetting />
       <Card>
         <OfflinePhotosSetting />
       </Card>

@@ -11,6 +11,8 @@ export function createPlatformServices(): PlatformServices {
     photoFiles: createBrowserPhotoFiles(),
     MapView: LeafletMapView,
     DateTimeField: BrowserDateTimeField,
+    // expo-location has no compass in a browser.
+    watchHeading: () => () => undefined,
     shareFile: downloadFile,
     shareReport: (html) =>
       downloadFile({ fileName: 'afterrain-report.html', mimeType: 'text/html', contents: html }),

@@ -1,13 +1,15 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { applyOwnForestType, type PersonalizedForest } from '@/domain/saved/ownForestTypes';
 import { rankForests, type RankedForest } from '@/domain/scoring/rankForests';
 import type { ScoredForest, ScoredForestList } from '@/domain/search/types';
 import type { Species } from '@/domain/species/types';
+import { useOwnForestTypes } from '@/stores/forestTypeStore';
 
 import { useResultDates } from './useResultDates';
 
-export type ForestResult = RankedForest<ScoredForest>;
+export type ForestResult = RankedForest<PersonalizedForest<ScoredForest>>;
 
 /** Scores the whole week from the response's weather, so that changing the day needs no call. */
 export function useRankedForests(
@@ -17,19 +19,26 @@ export function useRankedForests(
   distant: ScoredForestList | undefined,
 ) {
   const { today, dates, selectedDate, selectDate } = useResultDates(origin, nearby);
+  const ownTypes = useOwnForestTypes();
+  const rankList = useCallback(
+    (list: ScoredForestList, date: string) => {
+      const forests = list.forests.map((forest) => applyOwnForestType(forest, ownTypes));
+      return rankForests(species, forests, list.weatherCells, date);
+    },
+    [species, ownTypes],
+  );
 
   const days = useMemo(
     () =>
       dates.map((date) => {
-        const results = rankForests(species, nearby.forests, nearby.weatherCells, date);
+        const results = rankList(nearby, date);
         return { date, results, score: results[0]?.score ?? null };
       }),
-    [dates, species, nearby],
+    [dates, rankList, nearby],
   );
   const distantResults = useMemo(
-    () =>
-      distant ? rankForests(species, distant.forests, distant.weatherCells, selectedDate) : [],
-    [species, distant, selectedDate],
+    () => (distant ? rankList(distant, selectedDate) : []),
+    [rankList, distant, selectedDate],
   );
 
   const { results } = days[dates.indexOf(selectedDate)];

@@ -1,0 +1,1 @@
+export { SavedForestsScreen as default } from '@/components/saved/SavedForestsScreen';

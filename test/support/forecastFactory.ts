@@ -1,0 +1,23 @@
+import { buildForestForecasts } from '@/domain/saved/forecast';
+
+import { createSpecies } from './speciesFactory';
+import { createRequirements, FETCHED_AT } from './weatherFactory';
+
+const SPECIES = [
+  createSpecies({ id: 'boletus-edulis', supportedForSearch: true, ...createRequirements() }),
+  createSpecies({
+    id: 'oak-bolete',
+    supportedForSearch: true,
+    ...createRequirements({ forestTypes: ['deciduous'] }),
+  }),
+];
+
+/** Scores `savedForests` against createRequirements(). "oak-bolete" needs deciduous trees. */
+export function createForecasts(savedForests, { timestamp = FETCHED_AT, ownTypes = {} } = {}) {
+  const speciesById = new Map(SPECIES.map((species) => [species.id, species]));
+  return buildForestForecasts(savedForests, {
+    speciesById,
+    ownTypes,
+    timeMs: Date.parse(timestamp),
+  });
+}
