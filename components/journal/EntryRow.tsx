@@ -20,6 +20,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: JournalEntry 
 
   return (
     <AccentRow
+      testID="entry-row"
       accentColor={entry.syncState === 'synced' ? colors.primary : colors.accent}
       onPress={() => openEntryForm(entry.id)}
     >

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText, Banner, Card, ChipGroup, Divider } from '@/components/ui';
 import { LANGUAGES } from '@/content/languages';
@@ -25,7 +24,7 @@ export function DisplayCard() {
         options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}`) }))}
         value={units}
         onChange={(value) => changeSettings({ units: value })}
-        chipStyle={styles.chip}
+        compact
       />
       <AppText variant="caption">{t(`units.examples.${units}`)}</AppText>
       <Divider />
@@ -35,13 +34,9 @@ export function DisplayCard() {
         options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
         value={language}
         onChange={(value) => changeSettings({ language: value })}
-        chipStyle={styles.chip}
+        compact
       />
       {!isStored && <Banner tone="warning" message={t('notStored')} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: '45%' },
-});

@@ -1,4 +1,6 @@
-import type { EntryFormValues } from './formValues';
+import type { JournalEntry } from '@/domain/journal/types';
+
+import { convertToFormValues, type EntryFormValues } from './formValues';
 
 type FormField = keyof EntryFormValues;
 
@@ -24,4 +26,15 @@ export function createDraft(
 export function applyDraft(savedValues: EntryFormValues, draft: EntryDraft): EntryFormValues {
   const changes = draft.changedFields.map((field) => [field, draft.values[field]]);
   return { ...savedValues, ...Object.fromEntries(changes) };
+}
+
+/** Applies the user's edits to `latestEntry`, which a sync can change while the form is open. */
+export function rebaseValues(
+  values: EntryFormValues,
+  baseValues: EntryFormValues,
+  latestEntry: JournalEntry,
+): EntryFormValues {
+  const latestValues = convertToFormValues(latestEntry);
+  const draft = createDraft(latestEntry.id, values, baseValues);
+  return draft ? applyDraft(latestValues, draft) : latestValues;
 }

@@ -2,6 +2,6 @@ import { router } from 'expo-router';
 
 /** `id` is the id of an entry or a draft, or NEW_ENTRY_ROUTE_ID. */
 export function openEntryForm(id: string): void {
-  // Unlike push, navigate opens one form for a double tap.
-  router.navigate({ pathname: '/entry/[id]', params: { id } });
+  // An entry links to its forest, which links back. Two forms for one entry would share a draft.
+  router.navigate({ pathname: '/entry/[id]', params: { id } }, { dangerouslySingular: true });
 }

@@ -32,10 +32,14 @@ export function useEntryPhotos(
     if (times.length > 0) setPhotoTime(moment.min(times));
   }
 
-  /** The file is removed with the draft's directory. */
   function removePhoto(removedIndex: number): void {
+    const removedPhoto = getValues('photos')[removedIndex];
     setPhotos(getValues('photos').filter((_photo, index) => index !== removedIndex));
     setPhotoTime(null);
+    if (removedPhoto.kind === 'file' && removedPhoto.key.startsWith(draftDirectory)) {
+      // After a failure, the file is removed later with the draft's directory.
+      photoFiles.removeFile(removedPhoto.key).catch(() => undefined);
+    }
   }
 
   async function copyIntoDraft(sourceKey: string): Promise<void> {
