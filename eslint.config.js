@@ -37,7 +37,7 @@ const zones = [
 
 module.exports = defineConfig([
   globalIgnores([
-    'dist',
+    '**/dist',
     '.cache',
     'test-results',
     '**/.expo',

@@ -12,6 +12,11 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  projects: [
+    // These tests replace the one published catalogue, so they run one at a time.
+    { name: 'publishing', grep: /@publishes/, workers: 1 },
+    { name: 'app', grepInvert: /@publishes/ },
+  ],
   use: {
     baseURL: `http://${LOOPBACK_HOST}:${DEV_PORTS.app}`,
     launchOptions: getLaunchOptions(),

@@ -31,11 +31,12 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
   }
 
   return (
-    <Column style={styles.section}>
+    <Column gap="xs" style={styles.section}>
       <AppText variant="section">{t('suggestions.title')}</AppText>
       <AppText variant="caption">
         {isRanked ? t('suggestions.ranked') : t('suggestions.unranked')}
       </AppText>
+      <NeverEatNotice compact />
       <FlatList
         horizontal
         data={suggestions}
@@ -54,7 +55,6 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
           />
         )}
       />
-      <NeverEatNotice compact />
     </Column>
   );
 }
@@ -62,6 +62,6 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
 const styles = StyleSheet.create({
   section: { marginTop: spacing.sm },
   list: { marginHorizontal: -spacing.lg },
-  listContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  listContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   card: { width: 156 },
 });

@@ -1,3 +1,4 @@
+import { useDeletionRecovery } from '@/hooks/account/useDeletionRecovery';
 import { useJournalSync } from '@/hooks/journalSync/useJournalSync';
 import { useCatalogRefresh } from '@/hooks/species/useCatalogRefresh';
 
@@ -5,5 +6,6 @@ import { useCatalogRefresh } from '@/hooks/species/useCatalogRefresh';
 export function BackgroundSync() {
   useJournalSync();
   useCatalogRefresh();
+  useDeletionRecovery();
   return null;
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MenuProfile } from '@/components/account/MenuProfile';
+import { MenuSignOut } from '@/components/account/MenuSignOut';
 import { spacing } from '@/constants/theme';
 
 import { MenuItem } from './MenuItem';
@@ -34,6 +36,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
         { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
       ]}
     >
+      <MenuProfile onNavigate={() => navigation.closeDrawer()} />
       {MENU_ROUTES.map(({ key, href, icon }) => (
         <MenuItem
           key={key}
@@ -46,6 +49,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
           }}
         />
       ))}
+      <MenuSignOut />
     </ScrollView>
   );
 }

@@ -33,12 +33,13 @@ export function LeafletMarker({ map, marker, centerLon, onPress }: LeafletMarker
     const layer = Leaflet.marker([lat, lon], { icon })
       .on('click', () => handleClick())
       .addTo(map);
-    layer.getElement()?.setAttribute('aria-label', marker.accessibilityLabel);
     return () => void layer.remove();
-  }, [map, element, lat, lon, isPin, marker.accessibilityLabel]);
+  }, [map, element, lat, lon, isPin]);
 
   return createPortal(
     <div
+      role="img"
+      aria-label={marker.accessibilityLabel}
       style={{
         display: 'grid',
         placeContent: 'center',

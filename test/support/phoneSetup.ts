@@ -13,3 +13,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+jest.mock('react-native-maps', () => {
+  // On iOS the library checks at import time whether Google's view manager is linked.
+  const { UIManager } = jest.requireActual('react-native');
+  UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
+  return jest.requireActual('react-native-maps');
+});

@@ -1,0 +1,17 @@
+import { expect, test } from './support/fixtures';
+
+const INVALID_PATHS = [
+  '/no/such/page',
+  '/results?speciesId=boletus-edulis&lat=999',
+  '/forest/no-such-id',
+];
+
+for (const path of INVALID_PATHS) {
+  test(`the invalid link ${path} leads back to Home`, async ({ app, page }) => {
+    await app.launch(path);
+
+    await page.getByRole('button', { name: 'Go to Home' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Where to go' })).toBeVisible();
+  });
+}
