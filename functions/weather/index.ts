@@ -1,4 +1,4 @@
-import { HttpsError, onCall } from 'firebase-functions/https';
+import { HttpsError } from 'firebase-functions/https';
 import { array, object } from 'yup';
 
 import { coordinatesSchema } from '@/domain/geo/coordinatesSchema';
@@ -8,6 +8,7 @@ import { convertToSnapshot } from '@/domain/weather/snapshot';
 import type { WeatherCells, WeatherSnapshot } from '@/domain/weather/types';
 import type { ServerServices } from '@/functions/services';
 import { identifyCaller } from '@/functions/shared/caller';
+import { defineCallable } from '@/functions/shared/defineCallable';
 import { parseRequest } from '@/functions/shared/parseRequest';
 
 import { createWeatherCache } from './weatherCache';
@@ -26,7 +27,7 @@ export function createWeatherFunctions(services: ServerServices) {
   const weatherCache = createWeatherCache(services);
   const options = { secrets: services.secrets.weather };
 
-  const getWeather = onCall(options, async (request): Promise<WeatherSnapshot> => {
+  const getWeather = defineCallable(options, async (request): Promise<WeatherSnapshot> => {
     const cellKey = getCellKey(parseRequest(coordinatesSchema, request.data));
     const result = await weatherCache.getCells([cellKey], identifyCaller(request));
     if (result.cells[cellKey]) return convertToSnapshot(result.cells[cellKey]);
@@ -39,7 +40,7 @@ export function createWeatherFunctions(services: ServerServices) {
     throw new HttpsError('unavailable', 'Weather request failed and no snapshot is cached');
   });
 
-  const getWeatherCells = onCall(options, async (request): Promise<WeatherCells> => {
+  const getWeatherCells = defineCallable(options, async (request): Promise<WeatherCells> => {
     const { cellKeys } = parseRequest(cellKeysSchema, request.data);
     return weatherCache.getCells(cellKeys, identifyCaller(request));
   });
