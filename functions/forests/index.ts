@@ -1,8 +1,7 @@
-import { onCall } from 'firebase-functions/https';
-
 import { searchRequestSchema } from '@/domain/search/searchRequestSchema';
 import type { ServerServices } from '@/functions/services';
 import { identifyCaller } from '@/functions/shared/caller';
+import { defineCallable } from '@/functions/shared/defineCallable';
 import { parseRequest } from '@/functions/shared/parseRequest';
 
 import { createForestSearch } from './forestSearch';
@@ -12,13 +11,13 @@ export function createForestFunctions(services: ServerServices) {
   const options = { secrets: services.secrets.weather };
 
   return {
-    searchForests: onCall(options, (request) =>
+    searchForests: defineCallable(options, (request) =>
       forestSearch.searchNearest(
         parseRequest(searchRequestSchema, request.data),
         identifyCaller(request),
       ),
     ),
-    searchDistantForests: onCall(options, (request) =>
+    searchDistantForests: defineCallable(options, (request) =>
       forestSearch.searchDistant(
         parseRequest(searchRequestSchema, request.data),
         identifyCaller(request),

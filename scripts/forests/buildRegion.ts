@@ -1,6 +1,6 @@
 import type { StoredForest } from '@/domain/forests/tiles';
 
-import { buildTiles, type TileEntry, type TileTree } from './buildTiles';
+import { buildTiles, createTileEntry, type TileEntry, type TileTree } from './buildTiles';
 import {
   collectParcels,
   type FeatureStream,
@@ -77,14 +77,14 @@ function createForests(
       recordSkip(report, 'tooSmall');
       continue;
     }
-    const { id, attributes } = group.largestParcel;
+    const { id, attributes } = group;
     const forest: StoredForest = {
       id,
       ...attributes,
       areaHa: Number(group.areaHa.toFixed(1)),
       ...shape,
     };
-    entries.push({ position: forest.centroid, pointer: spillFile.append(forest) });
+    entries.push(createTileEntry(forest.centroid, spillFile.append(forest)));
     report.forestCount++;
     report.totalAreaHa += group.areaHa;
   }
@@ -93,8 +93,11 @@ function createForests(
 
 function explainEmptyResult({ featureCount, skipCounts }: ImportReport): string {
   if (featureCount === 0) return 'The input has no GeoJSON features and no Overpass elements.';
-  if (skipCounts.tooSmall) return 'Lower --min-area to keep smaller woods.';
-  if (skipCounts.noGeometry)
-    return 'An Overpass query must end in "out geom;" to include outlines.';
-  return 'A forest is a valid polygon tagged landuse=forest, natural=wood, fclass=forest or CODE_18=311, 312 or 313.';
+  const maxSkipCount = Math.max(...Object.values(skipCounts));
+  if (skipCounts.tooSmall === maxSkipCount) return 'Lower --min-area to keep smaller woods.';
+  if (skipCounts.noGeometry === maxSkipCount) return 'An Overpass query must end in "out geom;".';
+  if (skipCounts.brokenRing === maxSkipCount) {
+    return 'A ring needs four or more numeric positions, must end where it starts, and must not cross itself.';
+  }
+  return 'A forest is a polygon tagged landuse=forest, natural=wood, fclass=forest or CODE_18=311, 312 or 313.';
 }

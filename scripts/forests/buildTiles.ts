@@ -12,11 +12,8 @@ import type { ImportContext } from './collectParcels';
 import { computeHash } from './computeHash';
 import type { SpillPointer } from './spillFile';
 
-/** A forest or a tile reference in the spill file. */
-export interface TileEntry {
-  position: Coordinates;
-  pointer: SpillPointer;
-}
+/** A forest or a tile reference in the spill file. Flat, because every entry stays in memory. */
+export interface TileEntry extends Coordinates, SpillPointer {}
 
 export interface TileTree {
   root: TileReference;
@@ -27,6 +24,10 @@ export interface TileTree {
 const MAX_FORESTS_PER_TILE = 64;
 const MAX_CHILDREN_PER_TILE = 128;
 const MAX_TILE_BYTES = 64_000;
+
+export function createTileEntry({ lat, lon }: Coordinates, pointer: SpillPointer): TileEntry {
+  return { lat, lon, offset: pointer.offset, byteCount: pointer.byteCount };
+}
 
 /**
  * Packs `forestEntries` (not empty) into leaves, and those into index tiles up to a single root.
@@ -39,13 +40,13 @@ export function buildTiles(
   const pointersByTileId = new Map<string, SpillPointer>();
 
   function readEntries<T>(entries: TileEntry[]): T[] {
-    return entries.map((entry) => spillFile.read<T>(entry.pointer));
+    return entries.map((entry) => spillFile.read<T>(entry));
   }
 
   function addTile(tile: ForestTile): TileEntry {
     const reference = createReference(tile, regionId);
     pointersByTileId.set(reference.id, spillFile.append(tile));
-    return { position: getBoundsCenter(reference.bounds), pointer: spillFile.append(reference) };
+    return createTileEntry(getBoundsCenter(reference.bounds), spillFile.append(reference));
   }
 
   let level = partitionEntries(forestEntries, MAX_FORESTS_PER_TILE).map((entries) =>
@@ -57,14 +58,14 @@ export function buildTiles(
     );
   }
   return {
-    root: spillFile.read(level[0].pointer),
+    root: spillFile.read(level[0]),
     tileIds: [...pointersByTileId.keys()],
     readTile: (tileId) => spillFile.read(pointersByTileId.get(tileId)!),
   };
 }
 
 function partitionEntries(entries: TileEntry[], maxCount: number): TileEntry[][] {
-  const byteCount = entries.reduce((sum, entry) => sum + entry.pointer.byteCount, 0);
+  const byteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
   if (entries.length === 1 || (entries.length <= maxCount && byteCount <= MAX_TILE_BYTES))
     return [entries];
   return bisectEntries(entries).flatMap((half) => partitionEntries(half, maxCount));
@@ -72,13 +73,13 @@ function partitionEntries(entries: TileEntry[], maxCount: number): TileEntry[][]
 
 /** Cuts the bounds of `entries` across their longer side. */
 function bisectEntries(entries: TileEntry[]): TileEntry[][] {
-  const bounds = mergeBounds(entries.map((entry) => getPointBounds(entry.position)));
+  const bounds = mergeBounds(entries.map(getPointBounds));
   const center = getBoundsCenter(bounds);
   const width = (bounds.east - bounds.west) * Math.cos(convertToRadians(center.lat));
   const axis = width > bounds.north - bounds.south ? 'lon' : 'lat';
-  const lowerHalf = entries.filter((entry) => entry.position[axis] < center[axis]);
+  const lowerHalf = entries.filter((entry) => entry[axis] < center[axis]);
   if (lowerHalf.length > 0) {
-    return [lowerHalf, entries.filter((entry) => entry.position[axis] >= center[axis])];
+    return [lowerHalf, entries.filter((entry) => entry[axis] >= center[axis])];
   }
   // All positions are equal.
   const middleIndex = Math.floor(entries.length / 2);

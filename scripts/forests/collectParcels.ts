@@ -29,11 +29,14 @@ export interface ImportContext {
   report: ImportReport;
 }
 
-/** One connected forest polygon of at most MAX_PARCEL_AREA_HA. */
-export interface Parcel {
+/** One connected forest polygon of at most MAX_PARCEL_AREA_HA. It points to its ParcelDetails. */
+export interface Parcel extends SpillPointer {
   id: string;
-  attributes: ForestAttributes;
   areaHa: number;
+}
+
+export interface ParcelDetails {
+  attributes: ForestAttributes;
   bounds: Bounds;
   polygonPointer: SpillPointer;
 }
@@ -47,13 +50,14 @@ export const MAX_PARCEL_AREA_HA = 2000;
 /** A projected file is rejected after this many polygons, without reading the remainder. */
 const PROJECTION_SAMPLE_SIZE = 1000;
 
-/** First pass: validates each feature and moves its geometry to the spill file. */
+/** First pass: validates each feature and moves its details to the spill file. */
 export async function collectParcels(
   features: FeatureStream,
-  { regionId, spillFile, report }: ImportContext,
+  context: ImportContext,
 ): Promise<Parcel[]> {
+  const { regionId, spillFile, report } = context;
   const parcels: Parcel[] = [];
-  const boundsById = new Map<string, Bounds>();
+  const boundsPointersById = new Map<string, SpillPointer>();
 
   for await (const feature of features) {
     report.featureCount++;
@@ -69,16 +73,16 @@ export async function collectParcels(
     const attributes = getForestAttributes(tags);
     const polygons = parsePolygons(feature.geometry, (reason) => recordSkip(report, reason));
     const parts = identifyParts(getSourceId(feature.id, tags, regionId), polygons)
-      .flatMap((part) => registerPart(part, boundsById, report))
+      .flatMap((part) => registerPart(part, boundsPointersById, context))
       .flatMap((part) => splitLargePart(part, report));
     for (const { id, polygon } of parts) {
-      parcels.push({
-        id,
+      const details: ParcelDetails = {
         attributes,
-        areaHa: measureAreaHa(polygon),
         bounds: getPolygonBounds(polygon),
         polygonPointer: spillFile.append(polygon),
-      });
+      };
+      const { offset, byteCount } = spillFile.append(details);
+      parcels.push({ id, areaHa: measureAreaHa(polygon), offset, byteCount });
     }
     assertNotProjected(report, Math.max(parcels.length, PROJECTION_SAMPLE_SIZE));
   }
@@ -103,22 +107,27 @@ function identifyParts(baseId: string | null, polygons: Polygon[]): Part[] {
 }
 
 /** A repeated id is a duplicate at the same position, and another part of the forest elsewhere. */
-function registerPart(part: Part, boundsById: Map<string, Bounds>, report: ImportReport): Part[] {
+function registerPart(
+  part: Part,
+  boundsPointersById: Map<string, SpillPointer>,
+  context: ImportContext,
+): Part[] {
   const bounds = getPolygonBounds(part.polygon);
-  const knownBounds = boundsById.get(part.id);
-  if (!knownBounds) {
-    boundsById.set(part.id, bounds);
+  const boundsPointer = boundsPointersById.get(part.id);
+  if (!boundsPointer) {
+    boundsPointersById.set(part.id, context.spillFile.append(bounds));
     return [part];
   }
+  const knownBounds = context.spillFile.read<Bounds>(boundsPointer);
   if (
     isWithinBounds(getBoundsCenter(bounds), knownBounds) &&
     isWithinBounds(getBoundsCenter(knownBounds), bounds)
   ) {
-    recordSkip(report, 'duplicate');
+    recordSkip(context.report, 'duplicate');
     return [];
   }
   const id = `${part.id}-${computeHash(JSON.stringify(bounds), 6)}`;
-  return registerPart({ ...part, id }, boundsById, report);
+  return registerPart({ ...part, id }, boundsPointersById, context);
 }
 
 function splitLargePart(part: Part, report: ImportReport): Part[] {

@@ -51,7 +51,7 @@ function selectInput(file: string | undefined, { around, radius }: CommandOption
   return {
     defaultRegionName: `${latLabel} ${lonLabel}`,
     openSource() {
-      console.log('Querying Overpass. This can take a few minutes.');
+      console.log('An Overpass query can take a few minutes.');
       return openOverpassSource({
         url: process.env.OVERPASS_URL,
         center: around,

@@ -1,7 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { EndType, inflatePaths, JoinType } from 'clipper2-ts';
 import Flatbush from 'flatbush';
 
-import { MAX_PARCEL_AREA_HA, type Parcel } from './collectParcels';
+import type { Bounds } from '@/domain/forests/bounds';
+
+import { MAX_PARCEL_AREA_HA, type Parcel, type ParcelDetails } from './collectParcels';
 import {
   intersectPolygons,
   measureAreaHa,
@@ -10,17 +14,20 @@ import {
   unitePolygons,
   type Polygon,
 } from './geometry/polygon';
+import type { ForestAttributes } from './input/forestTags';
 import type { SpillFile } from './spillFile';
 
 export interface ParcelGroup {
-  largestParcel: Parcel;
+  /** The id of the largest parcel. */
+  id: string;
+  attributes: ForestAttributes;
   parcelCount: number;
   polygon: Polygon;
   areaHa: number;
 }
 
 interface GroupMember {
-  parcel: Parcel;
+  bounds: Bounds;
   polygon: Polygon;
 }
 
@@ -38,31 +45,36 @@ export function* joinParcels(
   smallAreaHa: number,
   spillFile: SpillFile,
 ): Generator<ParcelGroup> {
-  const findCandidates = indexParcels(parcels.filter((parcel) => parcel.areaHa < smallAreaHa));
+  const findSmallParcels = indexParcels(
+    parcels.filter((parcel) => parcel.areaHa < smallAreaHa),
+    spillFile,
+  );
   const groupedParcels = new Set<Parcel>();
 
-  function collectMembers(largestParcel: Parcel): GroupMember[] {
-    const members = [
-      { parcel: largestParcel, polygon: spillFile.read<Polygon>(largestParcel.polygonPointer) },
-    ];
+  function collectGroup(largestParcel: Parcel): ParcelGroup {
+    const { attributes, bounds, polygonPointer } = spillFile.read<ParcelDetails>(largestParcel);
+    const members: GroupMember[] = [{ bounds, polygon: spillFile.read(polygonPointer) }];
     let areaHa = largestParcel.areaHa;
     groupedParcels.add(largestParcel);
     // Breadth-first search: the loop also visits the members that it appends.
     for (const member of members) {
-      for (const parcel of findCandidates(member.parcel)) {
+      for (const parcel of findSmallParcels(member.bounds)) {
         if (groupedParcels.has(parcel) || areaHa + parcel.areaHa > MAX_GROUP_AREA_HA) continue;
-        const polygon = spillFile.read<Polygon>(parcel.polygonPointer);
+        const details = spillFile.read<ParcelDetails>(parcel);
+        if (!isDeepStrictEqual(details.attributes, attributes)) continue;
+        const polygon = spillFile.read<Polygon>(details.polygonPointer);
         if (intersectPolygons(member.polygon, inflatePolygon(polygon)).length === 0) continue;
-        members.push({ parcel, polygon });
+        members.push({ bounds: details.bounds, polygon });
         areaHa += parcel.areaHa;
         groupedParcels.add(parcel);
       }
     }
-    return members;
+    const merged = mergePolygons(members.map((member) => member.polygon));
+    return { id: largestParcel.id, attributes, parcelCount: members.length, ...merged };
   }
 
   for (const parcel of [...parcels].sort(compareParcels)) {
-    if (!groupedParcels.has(parcel)) yield mergeMembers(collectMembers(parcel));
+    if (!groupedParcels.has(parcel)) yield collectGroup(parcel);
   }
 }
 
@@ -71,12 +83,13 @@ function compareParcels(first: Parcel, second: Parcel): number {
   return second.areaHa - first.areaHa || (first.id < second.id ? -1 : 1);
 }
 
-/** Returns a lookup of the `parcels` that have a parcel's attributes and touch its bounds. */
-function indexParcels(parcels: Parcel[]): (parcel: Parcel) => Parcel[] {
+/** Returns a lookup of the `parcels` whose bounds touch the given bounds. */
+function indexParcels(parcels: Parcel[], spillFile: SpillFile): (bounds: Bounds) => Parcel[] {
   if (parcels.length === 0) return () => [];
   const margin = TOUCH_TOLERANCE_UNITS / UNITS_PER_DEGREE;
   const spatialIndex = new Flatbush(parcels.length);
-  for (const { bounds } of parcels) {
+  for (const parcel of parcels) {
+    const { bounds } = spillFile.read<ParcelDetails>(parcel);
     spatialIndex.add(
       bounds.west - margin,
       bounds.south - margin,
@@ -86,16 +99,10 @@ function indexParcels(parcels: Parcel[]): (parcel: Parcel) => Parcel[] {
   }
   spatialIndex.finish();
 
-  return ({ bounds, attributes: { name, forestType, access } }) =>
+  return (bounds) =>
     spatialIndex
       .search(bounds.west, bounds.south, bounds.east, bounds.north)
       .map((index) => parcels[index])
-      .filter(
-        ({ attributes }) =>
-          attributes.name === name &&
-          attributes.forestType === forestType &&
-          attributes.access === access,
-      )
       .sort(compareParcels);
 }
 
@@ -103,19 +110,14 @@ function inflatePolygon(polygon: Polygon): Polygon {
   return inflatePaths(polygon, TOUCH_TOLERANCE_UNITS, JoinType.Miter, EndType.Polygon);
 }
 
-function mergeMembers([largest, ...others]: GroupMember[]): ParcelGroup {
-  const group = { largestParcel: largest.parcel, parcelCount: others.length + 1 };
-  if (others.length === 0)
-    return { ...group, polygon: largest.polygon, areaHa: largest.parcel.areaHa };
+function mergePolygons([largest, ...others]: Polygon[]): Pick<ParcelGroup, 'polygon' | 'areaHa'> {
+  if (others.length === 0) return { polygon: largest, areaHa: measureAreaHa(largest) };
 
-  const otherPolygons = others.map((member) => member.polygon);
-  const [polygon] = sortByAreaDescending(
-    unitePolygons([largest.polygon, ...otherPolygons.map(inflatePolygon)]),
-  );
+  const [polygon] = sortByAreaDescending(unitePolygons([largest, ...others.map(inflatePolygon)]));
   // Measured without the inflation, and with overlaps counted once.
-  const areaHa = unitePolygons([largest.polygon, ...otherPolygons]).reduce(
+  const areaHa = unitePolygons([largest, ...others]).reduce(
     (sum, part) => sum + measureAreaHa(part),
     0,
   );
-  return { ...group, polygon, areaHa };
+  return { polygon, areaHa };
 }

@@ -1,13 +1,10 @@
 import { offsetCoordinates } from '@/dev/forests/generateWoods';
 import { MAX_REPLY_BYTES } from '@/domain/search/replyBudget';
 import { getCellKey } from '@/domain/weather/cell';
+import { countDocumentReads } from '@/test/support/documentReads';
 import { TEST_ORIGIN } from '@/test/support/forestDataset';
 import { importForestFixtures, importLandscape } from '@/test/support/forestFixtures';
-import {
-  countDocumentReads,
-  measureReplyBytes,
-  startSearchBackend,
-} from '@/test/support/searchBackend';
+import { measureReplyBytes, startSearchBackend } from '@/test/support/searchBackend';
 
 jest.mock('firebase-functions/logger');
 
@@ -26,6 +23,13 @@ describe('with a few forests', () => {
   test('an access restriction reaches the reply', async () => {
     const { forests } = await backend.searchNearest(TEST_ORIGIN);
     expect(forests.map((forest) => forest.access)).toEqual([undefined, 'private']);
+  });
+
+  test('a repeated search reads only the forest catalog and the species manifest', async () => {
+    await backend.searchNearest(TEST_ORIGIN);
+    const counter = countDocumentReads(backend.firestore);
+    await backend.searchNearest(TEST_ORIGIN);
+    expect(counter.documentCount).toBe(2);
   });
 
   test('only the regions that contribute a forest are credited', async () => {

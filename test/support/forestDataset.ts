@@ -1,6 +1,6 @@
 import { offsetCoordinates } from '@/dev/forests/generateWoods';
 import { buildRegion } from '@/scripts/forests/buildRegion';
-import { buildTiles } from '@/scripts/forests/buildTiles';
+import { buildTiles, createTileEntry } from '@/scripts/forests/buildTiles';
 import { readFeatures } from '@/scripts/forests/input/readFeatures';
 import { createSpillFile } from '@/scripts/forests/spillFile';
 
@@ -57,16 +57,10 @@ export async function buildTestRegion(features, options = {}) {
 /** Packs generated `woods` into tiles as points, for tests that need thousands of them quickly. */
 export function buildPointRegion(woods, regionId = 'Points') {
   const spillFile = createSpillFile();
-  const entries = [...woods].map(({ seed, center, ...attributes }) => ({
-    position: center,
-    pointer: spillFile.append({
-      id: `w${seed}`,
-      centroid: center,
-      extentKm: 0,
-      outlines: [],
-      ...attributes,
-    }),
-  }));
+  const entries = [...woods].map(({ seed, center, ...attributes }) => {
+    const forest = { id: `w${seed}`, centroid: center, extentKm: 0, outlines: [], ...attributes };
+    return createTileEntry(center, spillFile.append(forest));
+  });
   const testRegion = loadTestRegion(regionId, [], buildTiles(entries, { regionId, spillFile }));
   spillFile.close();
   return testRegion;

@@ -23,14 +23,3 @@ export async function startSearchBackend() {
 export function measureReplyBytes(result) {
   return Buffer.byteLength(JSON.stringify({ result }));
 }
-
-/** Counts the documents that `firestore` fetches by id. The search runs no queries. */
-export function countDocumentReads(firestore) {
-  const counter = { documentCount: 0 };
-  const getAll = firestore.getAll.bind(firestore);
-  firestore.getAll = (...references) => {
-    counter.documentCount += references.length;
-    return getAll(...references);
-  };
-  return counter;
-}

@@ -57,6 +57,10 @@ test.each([
   ['features in another order', formatCollection([...FEATURES].reverse())],
   ['two concatenated copies', formatCollection() + formatCollection()],
   ['a third coordinate', formatWithRings((ring) => ring.map((position) => [...position, 412]))],
+  [
+    'coordinates as strings',
+    formatWithRings((ring) => ring.map((position) => position.map(String))),
+  ],
   ['the opposite winding order', formatWithRings((ring) => [...ring].reverse())],
   ['another start vertex', formatWithRings((ring) => [...ring.slice(1), ring[1]])],
   [

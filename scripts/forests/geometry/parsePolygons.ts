@@ -60,8 +60,9 @@ function parsePolygon(rings: unknown, onSkip: SkipListener): Polygon[] {
 }
 
 /** Returns an open counter-clockwise ring, whichever winding and start vertex the source used. */
-function parseRing(positions: unknown, referenceLon?: number): Path64 | SkipReason {
-  if (!Array.isArray(positions) || positions.length < 4 || !positions.every(isPosition)) {
+function parseRing(coordinates: unknown, referenceLon?: number): Path64 | SkipReason {
+  const positions = Array.isArray(coordinates) ? coordinates.map(parsePosition) : [];
+  if (positions.length < 4 || positions.some((position) => position.includes(NaN))) {
     return 'brokenRing';
   }
   if (positions.some(([lon, lat]) => Math.abs(lon) > 360 || Math.abs(lat) > 90))
@@ -79,8 +80,14 @@ function parseRing(positions: unknown, referenceLon?: number): Path64 | SkipReas
   return rotateToWesternmostVertex(signedArea > 0 ? ring : ring.reverse());
 }
 
-function isPosition(value: unknown): value is Position {
-  return Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
+function parsePosition(value: unknown): Position {
+  return Array.isArray(value) ? [parseNumber(value[0]), parseNumber(value[1])] : [NaN, NaN];
+}
+
+/** Some converters write numbers as strings. */
+function parseNumber(value: unknown): number {
+  if (typeof value === 'number') return value;
+  return typeof value === 'string' && value.trim() !== '' ? Number(value) : NaN;
 }
 
 /** A ring that crosses the antimeridian continues past 180° instead of jumping to -180°. */

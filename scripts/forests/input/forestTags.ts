@@ -62,7 +62,7 @@ export function getForestAttributes(tags: Tags): ForestAttributes {
 }
 
 export function getKeyword(tags: Tags, key: string): string {
-  return tags.get(key)?.toLowerCase() ?? '';
+  return tags.get(key)?.normalize('NFKC').toLowerCase() ?? '';
 }
 
 function getCorineType(tags: Tags): ForestType | undefined {
