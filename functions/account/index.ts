@@ -1,9 +1,10 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
-import { HttpsError, onCall } from 'firebase-functions/https';
+import { HttpsError } from 'firebase-functions/https';
 
 import { DAY_MS } from '@/domain/time/clock';
 import { removeAllPhotoBytes } from '@/functions/photos/photoStorage';
 import type { ServerServices } from '@/functions/services';
+import { defineCallable } from '@/functions/shared/defineCallable';
 import { getDeletionMarker, requireAuth } from '@/functions/shared/requireUser';
 
 const MARKER_VERSION = 1;
@@ -42,7 +43,7 @@ async function deleteAccount(services: ServerServices, userId: string): Promise<
 
 export function createAccountFunctions(services: ServerServices) {
   return {
-    deleteAccount: onCall({ timeoutSeconds: 540 }, async (request) => {
+    deleteAccount: defineCallable({ timeoutSeconds: 540 }, async (request) => {
       const { uid, token } = requireAuth(request);
       requireRecentSignIn(token);
       await deleteAccount(services, uid);

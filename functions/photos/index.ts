@@ -1,7 +1,8 @@
-import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
+import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { object, string } from 'yup';
 
 import type { ServerServices } from '@/functions/services';
+import { defineCallable } from '@/functions/shared/defineCallable';
 import { parseRequest } from '@/functions/shared/parseRequest';
 import {
   createDeletedAccountError,
@@ -35,7 +36,7 @@ async function isPhotoReferenced(services: ServerServices, userId: string, path:
 
 export function createPhotoFunctions(services: ServerServices) {
   return {
-    putPhoto: onCall({ memory: '512MiB', concurrency: 20 }, async (request) => {
+    putPhoto: defineCallable({ memory: '512MiB', concurrency: 20 }, async (request) => {
       const { userId, path } = await authorizePhotoRequest(services, request);
       const { jpegBase64 } = parseRequest(uploadSchema, request.data);
       await writePhoto(services, userId, path, decodeJpeg(jpegBase64));
@@ -46,14 +47,14 @@ export function createPhotoFunctions(services: ServerServices) {
       }
     }),
 
-    getPhoto: onCall({ memory: '512MiB', concurrency: 20 }, async (request) => {
+    getPhoto: defineCallable({ memory: '512MiB', concurrency: 20 }, async (request) => {
       const { userId, path } = await authorizePhotoRequest(services, request);
       const bytes = await readPhoto(services, userId, path);
       if (!bytes) throw new HttpsError('not-found', 'No photo exists at path');
       return { jpegBase64: Buffer.from(bytes).toString('base64') };
     }),
 
-    removePhoto: onCall(async (request) => {
+    removePhoto: defineCallable({}, async (request) => {
       const { userId, path } = await authorizePhotoRequest(services, request);
       // A delayed removal must not take a photo from an entry that another device has restored.
       if (await isPhotoReferenced(services, userId, path)) return;

@@ -1,8 +1,8 @@
-import { onCall } from 'firebase-functions/https';
 import { number, object } from 'yup';
 
 import type { SpeciesResponse } from '@/domain/species/types';
 import type { ServerServices } from '@/functions/services';
+import { defineCallable } from '@/functions/shared/defineCallable';
 import { parseRequest } from '@/functions/shared/parseRequest';
 
 import { createCatalogCache } from './catalogCache';
@@ -15,7 +15,7 @@ export function createSpeciesFunctions(services: ServerServices) {
   const catalogCache = createCatalogCache(services);
 
   return {
-    getSpecies: onCall(async (request): Promise<SpeciesResponse> => {
+    getSpecies: defineCallable({}, async (request): Promise<SpeciesResponse> => {
       const callerVersion = parseRequest(requestSchema, request.data).version ?? 0;
       const { version, species } = await catalogCache.getCatalog();
       if (callerVersion >= version) return { version };
