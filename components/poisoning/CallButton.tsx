@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
@@ -16,15 +16,19 @@ interface CallButtonProps {
 export function CallButton({ name, number, isEmergency }: CallButtonProps) {
   const { t } = useTranslation('poisoning');
   const { colors } = useTheme();
-  const call = useMutation({ mutationFn: () => Linking.openURL(buildPhoneUrl(number)) });
+  const [hasCallFailed, setCallFailed] = useState(false);
   const backgroundColor = isEmergency ? colors.danger : colors.primary;
   const foregroundColor = isEmergency ? colors.onDanger : colors.onPrimary;
+
+  function startCall() {
+    Linking.openURL(buildPhoneUrl(number)).catch(() => setCallFailed(true));
+  }
 
   return (
     <>
       <Touchable
         aria-label={t('call', { name, number })}
-        onPress={() => call.mutate()}
+        onPress={startCall}
         style={[styles.button, { backgroundColor }]}
       >
         <Icon name="call" size={26} color={foregroundColor} />
@@ -37,7 +41,7 @@ export function CallButton({ name, number, isEmergency }: CallButtonProps) {
           </AppText>
         </Column>
       </Touchable>
-      {call.isError && <Banner tone="danger" message={t('callFailed', { number })} />}
+      {hasCallFailed && <Banner tone="danger" message={t('callFailed', { number })} />}
     </>
   );
 }

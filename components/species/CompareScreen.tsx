@@ -1,19 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PoisoningButton } from '@/components/poisoning/PoisoningButton';
 import { AppText, Card, Screen } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { findDifferingTraits } from '@/domain/species/compareTraits';
 import { isDangerous } from '@/domain/species/edibility';
 import { FEATURES } from '@/domain/species/types';
 import { useCatalog } from '@/hooks/species/useCatalog';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
+import { ComparedSpecies } from './ComparedSpecies';
 import { ComparisonTable } from './ComparisonTable';
 import { NeverEatNotice } from './NeverEatNotice';
 import { ProvenanceNote } from './ProvenanceNote';
-import { SpeciesLinkCard } from './SpeciesLinkCard';
 import { SpeciesNotFound } from './SpeciesNotFound';
 
 export function CompareScreen() {
@@ -42,10 +43,10 @@ export function CompareScreen() {
 
   return (
     <Screen title={t('compare.title')} footer={<NeverEatNotice compact />}>
-      <View style={styles.cards}>
-        <SpeciesLinkCard species={first} />
-        <SpeciesLinkCard species={second} />
-      </View>
+      <Card style={styles.pair}>
+        <ComparedSpecies species={first} />
+        <ComparedSpecies species={second} />
+      </Card>
       <Card>
         <AppText variant="section">{t('compare.difference')}</AppText>
         {difference ? <AppText>{difference}</AppText> : null}
@@ -64,5 +65,5 @@ export function CompareScreen() {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', justifyContent: 'space-between' },
+  pair: { flexDirection: 'row', padding: spacing.md },
 });

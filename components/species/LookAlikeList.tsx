@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Column } from '@/components/ui';
 import type { Species } from '@/domain/species/types';
-import { useCatalog } from '@/hooks/species/useCatalog';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
 import { SpeciesRow } from './SpeciesRow';
 
-export function LookAlikeList({ species }: { species: Species }) {
+export function LookAlikeList({
+  species,
+  lookAlikes,
+}: {
+  species: Species;
+  lookAlikes: Species[];
+}) {
   const { t } = useTranslation('species');
-  const { speciesById } = useCatalog();
   const getText = useSpeciesText();
   const { lookAlikeDifferences } = getText(species);
-  const lookAlikes = species.lookAlikeIds.flatMap((id) => speciesById.get(id) ?? []);
 
   return (
     <Column gap="sm">

@@ -10,6 +10,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { SpeciesPicture } from './SpeciesPicture';
 import { SpeciesTags } from './SpeciesTags';
 
+/** Keeps the drawing's stem base clear of the darkest part of the gradient. */
+const DRAWING_INSET = 40;
+
 interface SpeciesCardProps {
   species: Species;
   onPress: () => void;
@@ -31,7 +34,7 @@ export function SpeciesCard({ species, onPress, caption, selected, style }: Spec
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.card, boxShadow }, style]}
     >
-      <SpeciesPicture species={species} style={styles.picture}>
+      <SpeciesPicture species={species} drawingInset={DRAWING_INSET} style={styles.picture}>
         <LinearGradient colors={colors.imageGradient} locations={[0, 0.35, 1]} style={styles.names}>
           <Row gap="xs">
             {selected && <Icon name="checkmark-circle" size={18} color={colors.onImage} />}
@@ -56,7 +59,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.card },
   picture: {
     flexGrow: 1,
-    minHeight: 176,
+    minHeight: 188,
     justifyContent: 'flex-end',
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

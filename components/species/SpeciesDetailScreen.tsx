@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Column, Row, Screen } from '@/components/ui';
+import { DANGEROUS_EDIBILITIES } from '@/domain/species/edibility';
 import { useCatalog } from '@/hooks/species/useCatalog';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
@@ -18,9 +19,17 @@ import { ToxicityWarning } from './ToxicityWarning';
 export function SpeciesDetailScreen() {
   const { t } = useTranslation('species');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const species = useCatalog().speciesById.get(id);
+  const { speciesById } = useCatalog();
+  const species = speciesById.get(id);
   const getText = useSpeciesText();
   if (!species) return <SpeciesNotFound />;
+
+  const lookAlikes = species.lookAlikeIds.flatMap(
+    (lookAlikeId) => speciesById.get(lookAlikeId) ?? [],
+  );
+  const dangerLevel = DANGEROUS_EDIBILITIES.find((level) =>
+    lookAlikes.some(({ edibility }) => edibility === level),
+  );
 
   return (
     <Screen
@@ -42,10 +51,10 @@ export function SpeciesDetailScreen() {
         </Row>
       </Column>
       <ToxicityWarning species={species} />
-      <NeverEatNotice />
+      <NeverEatNotice title={dangerLevel && t(`lookAlikes.${dangerLevel}`)} />
       <SpeciesGallery species={species} />
       <FeaturesCard species={species} />
-      <LookAlikeList species={species} />
+      <LookAlikeList species={species} lookAlikes={lookAlikes} />
       <HabitatCard species={species} />
       {species.supportedForSearch && <RequirementsCard species={species} />}
       <NamesCard species={species} />

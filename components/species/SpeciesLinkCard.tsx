@@ -11,7 +11,7 @@ import { SpeciesCard } from './SpeciesCard';
 interface SpeciesLinkCardProps {
   species: Species;
   /** The name that a search matched; shown when the card does not already carry it. */
-  matchedName?: string | null;
+  matchedName: string | null;
 }
 
 /** A half-width card that opens the species. Memoized, so that typing re-renders no unchanged card. */

@@ -22,7 +22,10 @@ export interface TraitComparison {
 }
 
 export function findDifferingTraits(first: Species, second: Species): TraitComparison[] {
+  // Outside the boletes the stem pattern varies: a death cap's bands can be absent.
+  const areBoletes = first.drawing.form === 'bolete' && second.drawing.form === 'bolete';
   return (Object.keys(TRAIT_READERS) as Trait[])
+    .filter((trait) => trait !== 'stemSurface' || areBoletes)
     .map<TraitComparison>((trait) => ({
       trait,
       firstValue: TRAIT_READERS[trait](first),

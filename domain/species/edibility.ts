@@ -1,9 +1,12 @@
 import type { Edibility, Species } from './types';
 
-const DANGER_ORDER: Edibility[] = ['deadly', 'toxic', 'unknown', 'inedible', 'edible'];
+/** Most dangerous first. */
+export const DANGEROUS_EDIBILITIES = ['deadly', 'toxic'] as const;
+
+const DANGER_ORDER: Edibility[] = [...DANGEROUS_EDIBILITIES, 'unknown', 'inedible', 'edible'];
 
 export function isDangerous({ edibility }: Pick<Species, 'edibility'>): boolean {
-  return edibility === 'toxic' || edibility === 'deadly';
+  return DANGEROUS_EDIBILITIES.some((level) => level === edibility);
 }
 
 /** Comparator that sorts the most dangerous species first. */

@@ -15,8 +15,15 @@ export function convertLengthsToInches(text: string, { formatNumber }: UnitForma
   return text.replace(METRIC_LENGTH, (_match, values: string, unit: string) => {
     const inchValues = values.replace(new RegExp(NUMBER, 'g'), (value) => {
       const inches = (Number(value.replace(',', '.')) * MM_PER_UNIT[unit]) / MM_PER_INCH;
-      return formatNumber(Number(inches.toPrecision(inches < 1 ? 1 : 2)), 2);
+      return formatNumber(roundInches(inches), 2);
     });
     return `${inchValues}″`;
   });
+}
+
+/** Field-guide sizes are approximate, so the converted value must not look more precise. */
+function roundInches(inches: number): number {
+  if (inches < 1) return Number(inches.toPrecision(1));
+  const step = inches < 6 ? 0.25 : 1;
+  return Math.round(inches / step) * step;
 }

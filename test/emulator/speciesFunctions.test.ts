@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 import { getFunctionsUrl, LOOPBACK_HOST } from '@/dev/endpoints';
 import { parseSpeciesResponse } from '@/domain/species/parseSpeciesResponse';
 import { buildImageUrl, getSizedImageUrl } from '@/domain/species/photoUrl';
-import { readPhotoIndex, storePhotos } from '@/scripts/species/storePhotos';
 import { createGuestClient } from '@/test/support/emulatorClient';
-import { getSharedServices } from '@/test/support/emulatorServices';
-import { createPhotoCredit } from '@/test/support/speciesFactory';
+import { storeTestPhoto } from '@/test/support/speciesPhoto';
 
 const FUNCTIONS_URL = getFunctionsUrl(LOOPBACK_HOST);
 
@@ -28,12 +25,7 @@ describe('getSpeciesPhoto', () => {
   let imageUrl;
 
   beforeAll(async () => {
-    const credit = createPhotoCredit({ file: `${randomUUID()}.png` });
-    const image = sharp({ create: { width: 2000, height: 1000, channels: 3, background: 'tan' } });
-    const source = { concurrency: 1, readPhoto: () => image.png().toBuffer() };
-    await storePhotos(getSharedServices(), [credit], source);
-    const index = await readPhotoIndex(getSharedServices());
-    imageUrl = buildImageUrl(FUNCTIONS_URL, index.get(credit.sourceUrl));
+    ({ imageUrl } = await storeTestPhoto());
   });
 
   test.each([

@@ -21,3 +21,9 @@ test('two kinds of ring are not a difference', () => {
   const second = createSpeciesWithTraits({ ring: 'zone' });
   expect(findDifferingTraits(first, second)).toEqual([]);
 });
+
+test('the stem pattern of gilled species is not a difference', () => {
+  const first = createSpeciesWithTraits({ form: 'gilled', stemSurface: 'banded' });
+  const second = createSpeciesWithTraits({ form: 'gilled', stemSurface: 'smooth' });
+  expect(findDifferingTraits(first, second)).toEqual([]);
+});
