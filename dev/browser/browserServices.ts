@@ -1,3 +1,5 @@
+import './browser.css';
+
 import type { PlatformServices } from '@/context/services';
 import { createBrowserPhotoFiles } from '@/dev/media/browserPhotoFiles';
 

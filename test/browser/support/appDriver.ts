@@ -45,6 +45,8 @@ export function createAppDriver(page, baseURL) {
 
     async goOffline() {
       await context.route(appUrlPattern, serveAppFile);
+      // Chromium treats an intercepted page as public, and would block it from the emulators later.
+      await context.grantPermissions(['local-network-access']);
       await context.setOffline(true);
     },
 
