@@ -51,7 +51,7 @@ beforeAll(() => {
   jest.requireActual('@/release/index');
   connectEmulators(getFirebase(), LOOPBACK_HOST);
 
-  const RootComponent = registerComponent.mock.calls[0][1]();
+  const RootComponent = registerComponent.mock.lastCall[1]();
   render(<RootComponent />);
   services = jest.mocked(AppRoot).mock.lastCall[0].services;
 });
