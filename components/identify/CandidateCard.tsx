@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CautionTags } from '@/components/species/CautionTags';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { AppText, Banner, Card, Column, Icon, ProgressBar, Row, Touchable } from '@/components/ui';
-import { radii } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import type { IdentificationCandidate } from '@/domain/identify/types';
 import type { Species } from '@/domain/species/types';
 import { useCatalog } from '@/hooks/species/useCatalog';
@@ -41,16 +41,19 @@ function RecordedCandidate({ candidate, species }: CandidateProps & { species: S
       <Touchable
         role="link"
         onPress={() => router.push({ pathname: '/species/[id]', params: { id: species.id } })}
+        style={styles.link}
       >
-        <Row gap="md">
-          <SpeciesPicture species={species} style={styles.picture} />
-          <Column fill gap="xs">
-            <AppText variant="heading">{text.commonName}</AppText>
+        <SpeciesPicture species={species} style={styles.picture} />
+        <Row>
+          <Column fill>
+            <Row wrap>
+              <AppText variant="heading">{text.commonName}</AppText>
+              <HazardTag hazard={candidate.hazard} />
+              <CautionTags cautions={species.cautions} />
+            </Row>
             <AppText variant="caption" italic>
               {species.latinName}
             </AppText>
-            <HazardTag hazard={candidate.hazard} />
-            <CautionTags cautions={species.cautions} />
           </Column>
           <Icon name="chevron-forward" size={18} />
         </Row>
@@ -98,11 +101,6 @@ function ConfidenceBar({ candidate: { confidence } }: CandidateProps) {
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    width: '32%',
-    maxWidth: 120,
-    aspectRatio: 1,
-    borderRadius: radii.row,
-    overflow: 'hidden',
-  },
+  link: { gap: spacing.md },
+  picture: { height: 150, borderRadius: radii.row },
 });
