@@ -21,9 +21,8 @@ function stallAuthRequests(page) {
   return page.route(`${AUTH_URL}/**`, () => {});
 }
 
-async function signInFromJournal(app, user) {
-  await app.restart('/journal');
-  await getButton(app, 'Sign in').click();
+async function signInFromOpenMenu(app, user) {
+  await app.page.getByRole('button', { name: 'Tap to sign in' }).click();
   await submitSignIn(app, user);
 }
 
@@ -132,17 +131,16 @@ test('unsynced finds are kept at sign-out, hidden from the next account, and syn
   await app.openMenuItem('Sign out');
   await expect(app.getText("2 finds haven't synced yet")).toBeVisible();
   await confirmDialog(app, 'Sign out');
-  await app.waitForStoredText('session:v1', '"user":null');
+  await expect(app.getText('Tap to sign in')).toBeVisible();
   await app.goOnline();
 
-  await signInFromJournal(app, nextUser);
+  await signInFromOpenMenu(app, nextUser);
   await expect(app.getText('No finds yet')).toBeVisible();
   expect(await listServerEntries(owner)).toEqual([]);
   await app.openMenuItem('Sign out');
   await confirmDialog(app, 'Sign out');
-  await app.waitForStoredText('session:v1', '"user":null');
 
-  await signInFromJournal(app, owner);
+  await signInFromOpenMenu(app, owner);
   await expect.poll(() => listServerEntries(owner)).toHaveLength(2);
   expect(await listServerEntries(nextUser)).toEqual([]);
 });

@@ -7,6 +7,18 @@ import '@/context/i18n';
 
 import { NativeDateTimeField } from '../NativeDateTimeField';
 
+// Android's native modules throw on import when they are not registered.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+
 // This time does not exist in central Europe, where the clocks skip it.
 const WALL_TIME = '2026-03-29T02:30';
 const PICKED_DATE = new Date('2026-10-03T16:25:00Z');

@@ -18,6 +18,8 @@ jest.mock('../LocationCard', () => ({ LocationCard: () => null }));
 
 const CURRENT_WALL_TIME = '2026-10-07T11:00';
 const currentTimeMs = Date.parse(CURRENT_WALL_TIME);
+// A finite gcTime starts a timer that would keep Jest running.
+const queryClient = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
 
 function FakeDateTimeField({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
@@ -37,7 +39,7 @@ async function attachGalleryPhoto(exifDateText) {
     { userId: 'anna', entries: [], drafts: [], currentTimeMs, createUuid: () => 'entry' },
   );
   render(
-    <QueryClientProvider client={new QueryClient()}>
+    <QueryClientProvider client={queryClient}>
       <ServicesContext value={services}>
         <EntryForm setup={setup} onClose={jest.fn()} />
       </ServicesContext>
