@@ -5,19 +5,19 @@ import { Linking } from 'react-native';
 
 import { CallButton } from '../CallButton';
 
-async function pressCallButton() {
+function renderCallButton() {
   render(<CallButton name="Giftnotruf Berlin" number="+49 30 19240" />);
-  fireEvent.press(await screen.findByRole('button'));
+  return screen.findByRole('button');
 }
 
 test('hands the number to the dialer', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  await pressCallButton();
+  fireEvent.press(await renderCallButton());
   expect(openUrl).toHaveBeenCalledWith('tel:+493019240');
 });
 
 test('says what to dial on a device without a dialer', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler for tel:'));
-  await pressCallButton();
+  fireEvent.press(await renderCallButton());
   expect(await screen.findByText(/Dial \+49 30 19240 on any phone/)).toBeOnTheScreen();
 });
