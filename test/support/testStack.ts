@@ -1,5 +1,7 @@
 import { startBackend } from '@/dev/runner/backend';
 
+import { createCallableRequests } from './callableRequests';
+import { createSignedInClient } from './emulatorClient';
 import { exportWebApp, serveWebApp } from './webApp';
 import { TODAY } from './weatherFactory';
 
@@ -14,10 +16,16 @@ export async function runWithTestStack(callback) {
 
   const backend = await startBackend();
   try {
-    await exportWebApp();
+    await Promise.all([exportWebApp(), warmUpFunctions()]);
     const stopWebApp = await serveWebApp();
     await callback().finally(stopWebApp);
   } finally {
     await backend.stop();
   }
+}
+
+/** The emulator starts a process on each function's first call, which would use up a test's timeout. */
+async function warmUpFunctions() {
+  const client = await createSignedInClient();
+  for (const [name, data] of await createCallableRequests()) await client.call(name, data);
 }
