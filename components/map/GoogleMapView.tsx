@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { Polygon, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 
 import {
   DARK_MAP_STYLE,
@@ -41,6 +41,10 @@ export function GoogleMapView({
     mapRef.current?.animateToRegion(cameraRegion);
   }, [cameraRegion]);
 
+  function reportMapPress({ latitude, longitude }: LatLng): void {
+    onMapPress?.({ lat: latitude, lon: longitude });
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -52,10 +56,11 @@ export function GoogleMapView({
       moveOnMarkerPress={false}
       pitchEnabled={false}
       onPress={({ nativeEvent: { action, coordinate } }) => {
-        // Presses on markers and polygons bubble up to the map with `action` set.
-        if (action && action !== 'press') return;
-        onMapPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+        // The map also receives presses on markers and polygons, each with its own `action`.
+        if (!action || action === 'press') reportMapPress(coordinate);
       }}
+      // A press on the label of a park or a peak does not reach `onPress`.
+      onPoiClick={({ nativeEvent }) => reportMapPress(nativeEvent.coordinate)}
       style={StyleSheet.absoluteFill}
     >
       {polygons.map((polygon) => (
@@ -101,7 +106,11 @@ const GoogleMapPolygon = memo(function GoogleMapPolygon({
       strokeColor={selectionColor ?? color}
       strokeWidth={selectionColor ? SELECTED_POLYGON_STROKE_WIDTH : POLYGON_STROKE_WIDTH}
       tappable={onPress !== undefined}
-      onPress={() => onPress?.(id)}
+      onPress={(event) => {
+        // On iOS this event would bubble up as a press on the map at 0, 0.
+        event.stopPropagation();
+        onPress?.(id);
+      }}
     />
   );
 });

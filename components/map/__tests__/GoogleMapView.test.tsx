@@ -69,17 +69,26 @@ test('reports a pressed polygon by id', () => {
   renderMap({ onPolygonPress });
   const polygon = screen.UNSAFE_getByType(Polygon);
 
-  fireEvent(polygon, 'press');
+  fireEvent(polygon, 'press', { stopPropagation: jest.fn() });
 
   expect(polygon.props.tappable).toBe(true);
   expect(onPolygonPress).toHaveBeenCalledWith('forest');
 });
 
-test('reports a pressed point as coordinates', () => {
+test('stops a polygon press from bubbling up to the map', () => {
+  const event = { stopPropagation: jest.fn() };
+  renderMap({ onPolygonPress: jest.fn() });
+
+  fireEvent(screen.UNSAFE_getByType(Polygon), 'press', event);
+
+  expect(event.stopPropagation).toHaveBeenCalled();
+});
+
+test.each(['press', 'poiClick'])('reports a %s event as coordinates', (eventName) => {
   const onMapPress = jest.fn();
   renderMap({ onMapPress });
 
-  fireEvent(screen.getByLabelText('Map'), 'press', {
+  fireEvent(screen.getByLabelText('Map'), eventName, {
     nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
   });
 
