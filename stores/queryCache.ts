@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
@@ -7,7 +6,7 @@ import { AppState } from 'react-native';
 import { subscribeToConnectivity } from '@/device/connectivity';
 import { MINUTE_MS } from '@/domain/time/clock';
 
-import { serializeQueryCache } from './queryCacheSerializer';
+import { createQueryCachePersister } from './queryCachePersister';
 
 const CACHE_FORMAT_VERSION = '1';
 const STALE_TIME_MS = 15 * MINUTE_MS;
@@ -35,11 +34,7 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'queryCache',
-    serialize: serializeQueryCache,
-  }),
+  persister: createQueryCachePersister(AsyncStorage),
   buster: CACHE_FORMAT_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {
