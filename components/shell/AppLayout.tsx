@@ -1,7 +1,8 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -20,6 +21,9 @@ export function AppLayout() {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
+
+  // The native root view shows during transitions, and the app config can give it only one color.
+  useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
 
   if (!isReady) return null;
   return (

@@ -7,7 +7,7 @@ import { Button, Column, EmptyState, Screen } from '@/components/ui';
 import { reportUnhandledError } from '@/device/crashReports';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'common']);
   useEffect(() => reportUnhandledError(error), [error]);
   return (
     <Screen>
@@ -18,7 +18,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           title={t('crash.title')}
           message={t('crash.message')}
         >
-          <Button label={t('crash.action')} onPress={retry} />
+          <Button label={t('common:actions.retry')} onPress={retry} />
         </EmptyState>
       </Column>
     </Screen>

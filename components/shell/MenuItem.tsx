@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
+import { useDrawerTabIndex } from '@/hooks/useDrawerTabIndex';
 import { useTheme } from '@/hooks/useTheme';
 
 interface MenuItemProps {
@@ -14,10 +15,12 @@ interface MenuItemProps {
 
 export function MenuItem({ icon, label, onPress, selected, color }: MenuItemProps) {
   const { menu } = useTheme().colors;
+  const tabIndex = useDrawerTabIndex();
   return (
     <Touchable
       aria-label={label}
       accessibilityState={{ selected }}
+      tabIndex={tabIndex}
       onPress={onPress}
       style={[styles.item, selected && { backgroundColor: menu.activeRow }]}
     >
