@@ -1,8 +1,8 @@
-import type { ForestType } from '@/domain/forests/types';
+import type { ForestArea } from '@/domain/forests/types';
 import { computeDistanceKm, type Coordinates } from '@/domain/geo/coordinates';
 import type { SpeciesRequirements } from '@/domain/species/types';
 import { estimateUtcOffsetSeconds, getLocalDate, listDates } from '@/domain/time/localDate';
-import { getCellCenter } from '@/domain/weather/cell';
+import { getCellCenter, getCellKey } from '@/domain/weather/cell';
 import { FORECAST_DAYS } from '@/domain/weather/limits';
 import type { CellWeather } from '@/domain/weather/types';
 
@@ -11,6 +11,12 @@ import type { Assessment, Score } from './types';
 
 export interface DayAssessment extends Assessment {
   date: string;
+}
+
+export interface ScoredDay {
+  /** The score of one forest, or the highest of `results`. */
+  score: Score | null;
+  results?: Assessment[];
 }
 
 /** The local date at `origin`, in the time zone of the nearest cell of `weatherCells`. */
@@ -36,23 +42,33 @@ export function listWeekDates(today: string): string[] {
   return listDates(today, FORECAST_DAYS);
 }
 
-export function scoreWeek(
+export function assessDates(
   requirements: SpeciesRequirements,
-  forestType: ForestType | null,
-  cellWeather: CellWeather,
-  today: string,
+  { centroid, forestType }: Pick<ForestArea, 'centroid' | 'forestType'>,
+  cellWeather: CellWeather | null,
+  dates: string[],
 ): DayAssessment[] {
-  return listWeekDates(today).map((date) => {
-    const measurement = measureCell(requirements, cellWeather.cellKey, cellWeather, date);
+  const cellKey = getCellKey(centroid);
+  return dates.map((date) => {
+    const measurement = measureCell(requirements, cellKey, cellWeather ?? undefined, date);
     return { date, ...assessForest(requirements, forestType, measurement) };
   });
 }
 
-/** The first of `days` with the highest total, or null when no total is above 0. */
-export function findBestDay<Day extends { score: Pick<Score, 'total'> | null }>(
-  days: Day[],
-): Day | null {
-  const totals = days.map((day) => day.score?.total ?? 0);
-  const highestTotal = Math.max(0, ...totals);
-  return highestTotal > 0 ? days[totals.indexOf(highestTotal)] : null;
+/**
+ * The day with the highest total, or null when no total is above 0. A tie goes to the day with
+ * more favourable `results`, then to the first.
+ */
+export function findBestDay<Day extends ScoredDay>(days: Day[]): Day | null {
+  const getTotal = (day: Day) => day.score?.total ?? 0;
+  const [bestDay] = days
+    .filter((day) => getTotal(day) > 0)
+    .sort(
+      (a, b) => getTotal(b) - getTotal(a) || countFavourableResults(b) - countFavourableResults(a),
+    );
+  return bestDay ?? null;
+}
+
+function countFavourableResults({ results = [] }: ScoredDay): number {
+  return results.filter(({ score }) => score?.band === 'favourable').length;
 }

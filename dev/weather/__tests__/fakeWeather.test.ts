@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { SAMPLE_ORIGIN } from '@/dev/forests/sampleArea';
 import { hasCompleteHistory } from '@/domain/scoring/conditions';
 import { SCORE_BANDS } from '@/domain/scoring/types';
-import { scoreWeek } from '@/domain/scoring/week';
+import { assessDates, listWeekDates } from '@/domain/scoring/week';
 import { DAY_MS } from '@/domain/time/clock';
 import { getCellCenter, getCellKey } from '@/domain/weather/cell';
 import { getDailyWeather, getFetchDate } from '@/domain/weather/snapshot';
@@ -58,7 +58,8 @@ describe('cep scores within 40 km of the sample origin in October', () => {
   const weeks = offsets.flatMap((latOffset) =>
     offsets.map((lonOffset) => {
       const location = { lat: SAMPLE_ORIGIN.lat + latOffset, lon: SAMPLE_ORIGIN.lon + lonOffset };
-      return scoreWeek(requirements, 'coniferous', generateCellWeather(location), TODAY);
+      const forest = { centroid: location, forestType: 'coniferous' };
+      return assessDates(requirements, forest, generateCellWeather(location), listWeekDates(TODAY));
     }),
   );
 

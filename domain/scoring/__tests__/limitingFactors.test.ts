@@ -5,16 +5,16 @@ import {
   TODAY,
 } from '@/test/support/weatherFactory';
 
-import { scoreWeek } from '../week';
+import { assessDates } from '../week';
 
 const FROZEN_WEEK = { tempC: createColumn(-5), tempMinC: createColumn(-8) };
 
 function assessToday({ weather = {}, requirements = {}, forestType = 'coniferous' }) {
-  const [today] = scoreWeek(
+  const [today] = assessDates(
     createRequirements(requirements),
-    forestType,
+    { centroid: { lat: 49.4, lon: 8.7 }, forestType },
     createCellWeather(weather),
-    TODAY,
+    [TODAY],
   );
   return { total: today.score.total, factors: today.limitingFactors };
 }

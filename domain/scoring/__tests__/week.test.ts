@@ -5,10 +5,13 @@ import {
   TODAY,
 } from '@/test/support/weatherFactory';
 
-import { findBestDay, getSearchDate, listWeekDates, scoreWeek } from '../week';
+import { assessDates, findBestDay, getSearchDate, listWeekDates } from '../week';
+
+const FOREST = { centroid: { lat: 49.4, lon: 8.7 }, forestType: 'coniferous' };
 
 function scoreWeekTotals(overrides, today = TODAY) {
-  const days = scoreWeek(createRequirements(), 'coniferous', createCellWeather(overrides), today);
+  const weather = createCellWeather(overrides);
+  const days = assessDates(createRequirements(), FOREST, weather, listWeekDates(today));
   return days.map(({ score }) => score && score.total);
 }
 
@@ -24,7 +27,7 @@ test('listWeekDates crosses the end of a year', () => {
   ]);
 });
 
-describe('scoreWeek', () => {
+describe('assessDates', () => {
   test('forecast rain raises the score from the following day', () => {
     const precipMm = createColumn(0, { 2: 20 });
     expect(scoreWeekTotals({ precipMm })).toEqual([65, 65, 65, 100, 100, 100, 100]);
@@ -47,6 +50,16 @@ describe('findBestDay', () => {
 
   test('returns the earliest day with the highest total', () => {
     expect(findBestDay(createDays([null, 60, 80, 80])).index).toBe(2);
+  });
+
+  test('breaks a tie by the number of favourable results', () => {
+    const favourable = { score: { total: 100, band: 'favourable' } };
+    const fair = { score: { total: 65, band: 'fair' } };
+    const days = [
+      { score: favourable.score, results: [favourable, fair] },
+      { score: favourable.score, results: [favourable, favourable] },
+    ];
+    expect(findBestDay(days)).toBe(days[1]);
   });
 
   test('returns null when no day scores above 0', () => {
