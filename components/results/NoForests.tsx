@@ -20,6 +20,12 @@ export function NoForests({
   const isOnline = useIsOnline();
   const { covered, nearestCoverage } = response;
   const nextRadiusKm = SEARCH_RADII_KM.find((radiusKm) => radiusKm > request.radiusKm);
+  const suggestsWiderRadius = covered && nextRadiusKm !== undefined;
+
+  function getMessage(): string | undefined {
+    if (!covered) return t('empty.notCovered');
+    return suggestsWiderRadius ? t('empty.widen') : undefined;
+  }
 
   function changeRequest(changes: Partial<SearchRequest>): void {
     const changedRequest = { ...request, ...changes };
@@ -33,9 +39,9 @@ export function NoForests({
       <EmptyState
         icon="forest"
         title={t('empty.title', { radius: formatDistance(request.radiusKm) })}
-        message={covered ? t('empty.widen') : t('empty.notCovered')}
+        message={getMessage()}
       >
-        {!covered && nearestCoverage && (
+        {!suggestsWiderRadius && nearestCoverage && (
           <Button
             icon="navigate"
             label={t('empty.searchNearest', {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
 import { AccentRow, AppText, Column, Icon, UpdatedStamp } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { getResultTimestamp } from '@/domain/planning/resultDates';
@@ -12,8 +13,6 @@ import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { CachedSearch } from '@/stores/cachedSearchStore';
-
-import { SpeciesThumbnail } from './SpeciesThumbnail';
 
 export function RecentSearches() {
   const { t } = useTranslation('search');
@@ -35,7 +34,7 @@ function RecentSearchRow({ search: { request, response } }: { search: CachedSear
   const { formatDistance, formatCoordinates } = useFormatter();
   const getText = useSpeciesText();
   const species = useCatalog().speciesById.get(request.speciesId);
-  if (!species) return null;
+  if (!species?.supportedForSearch) return null;
 
   // There is no geocoder, so the nearest named forest identifies the area.
   const [landmark] = response.forests

@@ -7,6 +7,7 @@ import { SEARCH_RADII_KM } from '@/domain/search/types';
 import type { SearchForm } from '@/hooks/search/useSearchForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { updateLastSearch } from '@/stores/searchStore';
 import { updateSettings } from '@/stores/settingsStore';
 
 import { SpeciesSelector } from './SpeciesSelector';
@@ -17,7 +18,13 @@ export function SearchCard({ form }: { form: SearchForm }) {
   const isOnline = useIsOnline();
   return (
     <Card style={styles.card}>
-      <SpeciesSelector form={form} />
+      <SpeciesSelector
+        label={t('home.species')}
+        species={form.species}
+        location={form.lastOrigin}
+        thumbnailSize={80}
+        onChange={(speciesId) => updateLastSearch({ speciesId })}
+      />
       <Column gap="sm">
         <AppText variant="label">{t('home.radius')}</AppText>
         <ChipGroup

@@ -1,53 +1,52 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { SpeciesPickerSheet } from '@/components/species/SpeciesPickerSheet';
-import { AppText, Column, Icon, Touchable } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import type { SearchForm } from '@/hooks/search/useSearchForm';
+import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
+import { SelectionRow } from '@/components/ui';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import type { Species } from '@/domain/species/types';
+import { useSearchableSpecies } from '@/hooks/search/useSearchableSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
-import { useTheme } from '@/hooks/useTheme';
-import { updateLastSearch } from '@/stores/searchStore';
 
-import { SpeciesThumbnail } from './SpeciesThumbnail';
+interface SpeciesSelectorProps {
+  label: string;
+  species: Species;
+  /** Determines which species are in season. */
+  location: Coordinates | null;
+  thumbnailSize: number;
+  onChange: (speciesId: string) => void;
+}
 
-export function SpeciesSelector({ form: { species, options, getCaption } }: { form: SearchForm }) {
+export function SpeciesSelector({
+  label,
+  species,
+  location,
+  thumbnailSize,
+  onChange,
+}: SpeciesSelectorProps) {
   const { t } = useTranslation('search');
-  const { colors } = useTheme();
   const { commonName } = useSpeciesText()(species);
+  const { options, getCaption } = useSearchableSpecies(location);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
-      <Touchable
-        aria-label={`${t('home.species')}: ${commonName}, ${getCaption(species)}`}
+      <SelectionRow
+        leading={<SpeciesThumbnail species={species} size={thumbnailSize} />}
+        label={label}
+        value={commonName}
+        caption={getCaption(species)}
         onPress={() => setIsPickerOpen(true)}
-        style={styles.row}
-      >
-        <SpeciesThumbnail species={species} size={80} />
-        <Column fill>
-          <AppText variant="caption">{t('home.species')}</AppText>
-          <AppText variant="heading" style={styles.name}>
-            {commonName}
-          </AppText>
-          <AppText variant="caption">{getCaption(species)}</AppText>
-        </Column>
-        <Icon name="chevron-down" color={colors.primary} />
-      </Touchable>
+      />
       <SpeciesPickerSheet
         visible={isPickerOpen}
         title={t('home.chooseSpecies')}
         species={options}
         selectedId={species.id}
         getCaption={getCaption}
-        onSelect={({ id }) => updateLastSearch({ speciesId: id })}
+        onSelect={({ id }) => onChange(id)}
         onClose={() => setIsPickerOpen(false)}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { fontSize: 20, lineHeight: 26 },
-});

@@ -11,7 +11,7 @@ import { useSpeciesSuggestions } from '@/hooks/search/useSpeciesSuggestions';
 
 export function SpeciesSuggestions({ form }: { form: SearchForm }) {
   const { t } = useTranslation(['search', 'common']);
-  const { suggestions, origin } = useSpeciesSuggestions();
+  const suggestions = useSpeciesSuggestions(form.options, form.lastOrigin);
   if (suggestions.length === 0) return null;
   const isRanked = suggestions[0].score !== null;
 
@@ -26,7 +26,7 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
   }
 
   function searchForSpecies(speciesId: string): void {
-    if (origin) form.searchFromOrigin(origin, speciesId);
+    if (form.lastOrigin) form.searchFromOrigin(form.lastOrigin, speciesId);
     else void form.searchFromCurrentLocation(speciesId);
   }
 

@@ -19,6 +19,7 @@ export { RetryButton } from './RetryButton';
 export { ListScreen, Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SegmentedTabs } from './SegmentedTabs';
+export { SelectionRow } from './SelectionRow';
 export { Sheet } from './Sheet';
 export { EmptyState, ErrorState, LoadingState } from './States';
 export { Tag } from './Tag';

@@ -1,21 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SpeciesDrawing } from '@/components/drawing/SpeciesDrawing';
 import { PinPickerSheet } from '@/components/map/PinPickerSheet';
-import { SpeciesPickerSheet } from '@/components/species/SpeciesPickerSheet';
-import { Card, Divider, Icon } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { SpeciesSelector } from '@/components/search/SpeciesSelector';
+import { Card, Divider, Icon, SelectionRow } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { Species } from '@/domain/species/types';
-import { useSearchableSpecies } from '@/hooks/search/useSearchableSpecies';
-import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/hooks/useTheme';
 import { useLocationLabel } from '@/hooks/weather/useLocationLabel';
 
-import { SelectionRow } from './SelectionRow';
+const THUMBNAIL_SIZE = 48;
 
 interface SelectionCardProps {
   species: Species;
@@ -33,52 +30,52 @@ export function SelectionCard({
   const { t } = useTranslation('weather');
   const { colors } = useTheme();
   const locationLabel = useLocationLabel(location);
-  const getSpeciesText = useSpeciesText();
   const isOnline = useIsOnline();
-  const { options, getCaption } = useSearchableSpecies(location);
-  const [openPicker, setOpenPicker] = useState<'species' | 'location' | null>(null);
-  const closePicker = () => setOpenPicker(null);
+  const [isPinPickerOpen, setIsPinPickerOpen] = useState(false);
+
+  function confirmPin(pin: Coordinates): void {
+    setIsPinPickerOpen(false);
+    onLocationChange(pin);
+  }
 
   return (
-    <>
-      <Card style={styles.card}>
-        <SelectionRow
-          thumbnail={<SpeciesDrawing traits={species.drawing} width="100%" height="100%" />}
-          label={t('species')}
-          value={getSpeciesText(species).commonName}
-          onPress={() => setOpenPicker('species')}
-        />
-        <Divider />
-        <SelectionRow
-          thumbnail={<Icon name="location" color={colors.primary} />}
-          label={t('location')}
-          value={locationLabel}
-          disabled={!isOnline}
-          onPress={() => setOpenPicker('location')}
-        />
-      </Card>
-      <SpeciesPickerSheet
-        visible={openPicker === 'species'}
-        title={t('chooseSpecies')}
-        species={options}
-        selectedId={species.id}
-        getCaption={getCaption}
-        onSelect={({ id }) => onSpeciesChange(id)}
-        onClose={closePicker}
+    <Card style={styles.card}>
+      <SpeciesSelector
+        label={t('species')}
+        species={species}
+        location={location}
+        thumbnailSize={THUMBNAIL_SIZE}
+        onChange={onSpeciesChange}
+      />
+      <Divider />
+      <SelectionRow
+        leading={
+          <View style={[styles.iconFrame, { backgroundColor: colors.tone.info.background }]}>
+            <Icon name="location" color={colors.primary} />
+          </View>
+        }
+        label={t('location')}
+        value={locationLabel}
+        disabled={!isOnline}
+        onPress={() => setIsPinPickerOpen(true)}
       />
       <PinPickerSheet
-        visible={openPicker === 'location'}
+        visible={isPinPickerOpen}
         initialPin={location}
-        onConfirm={(pin) => {
-          closePicker();
-          onLocationChange(pin);
-        }}
-        onClose={closePicker}
+        onConfirm={confirmPin}
+        onClose={() => setIsPinPickerOpen(false)}
       />
-    </>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.sm },
+  iconFrame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.button,
+  },
 });

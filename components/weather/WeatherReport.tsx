@@ -44,7 +44,7 @@ export function WeatherReport({ location, species }: { location: Coordinates; sp
 
   return (
     <>
-      {(error || weather.stale) && (
+      {isOnline && (error || weather.stale) && (
         <Banner
           tone="warning"
           title={t('common:refreshFailed')}

@@ -4,7 +4,7 @@ import type { SearchRequest } from '@/domain/search/types';
 
 /** About 100 m: enough for a search, and the server never sees the exact position. */
 const ORIGIN_FRACTION_DIGITS = 3;
-const SAME_ORIGIN_DISTANCE_KM = 1;
+const SAME_ORIGIN_DISTANCE_KM = 0.3;
 
 export type SearchParams = Record<'speciesId' | 'lat' | 'lon' | 'radiusKm', string>;
 

@@ -8,7 +8,7 @@ import { getCellKey } from '@/domain/weather/cell';
 import type { CellWeather } from '@/domain/weather/types';
 
 const AVAILABILITIES = ['inSeason', 'outOfSeason', 'outOfRange'] as const;
-export type Availability = (typeof AVAILABILITIES)[number];
+type Availability = (typeof AVAILABILITIES)[number];
 
 /** The best-known species of each season. They win ties, so one of them is a new user's default. */
 const FEATURED_SPECIES_IDS = [
@@ -61,5 +61,9 @@ export function rankSpeciesByWeather(
       const measurement = measureCell(species, getCellKey(location), weather, date);
       return { species, ...assessForest(species, species.forestTypes[0], measurement) };
     })
-    .sort((a, b) => (b.score?.total ?? 0) - (a.score?.total ?? 0));
+    .sort(
+      (a, b) =>
+        (b.score?.total ?? 0) - (a.score?.total ?? 0) ||
+        a.limitingFactors.length - b.limitingFactors.length,
+    );
 }

@@ -3,10 +3,11 @@ import { useCallback, useRef, useState } from 'react';
 
 import { requestCurrentLocation, type LocationFailure } from '@/device/location';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { encodeSearchParams } from '@/domain/planning/searchParams';
+import { encodeSearchParams, isSimilarRequest } from '@/domain/planning/searchParams';
 import { updateLastSearch, useLastSearch } from '@/stores/searchStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
+import { useRecentSearches } from './useRecentSearches';
 import { useSearchableSpecies } from './useSearchableSpecies';
 
 export type SearchForm = ReturnType<typeof useSearchForm>;
@@ -15,7 +16,8 @@ export function useSearchForm() {
   const params = useLocalSearchParams<{ speciesId?: string }>();
   const lastSearch = useLastSearch();
   const radiusKm = useSettingsStore((settings) => settings.lastRadiusKm);
-  const { options, getCaption } = useSearchableSpecies(lastSearch.origin);
+  const { options } = useSearchableSpecies(lastSearch.origin);
+  const recentSearches = useRecentSearches();
   const [isLocating, setIsLocating] = useState(false);
   const [pinPicker, setPinPicker] = useState<{ locationFailure?: LocationFailure } | null>(null);
   const requestIdRef = useRef(0);
@@ -39,11 +41,16 @@ export function useSearchForm() {
   );
 
   function searchFromOrigin(origin: Coordinates, speciesId = species.id): void {
+    const request = { speciesId, origin, radiusKm };
+    // No two position fixes are equal, and a new cache key would have no result to fall back on.
+    const similarSearch = recentSearches.find((search) =>
+      isSimilarRequest(search.request, request),
+    );
     setPinPicker(null);
     updateLastSearch({ speciesId, origin });
     router.navigate({
       pathname: '/results',
-      params: encodeSearchParams({ speciesId, origin, radiusKm }),
+      params: encodeSearchParams(similarSearch?.request ?? request),
     });
   }
 
@@ -66,7 +73,6 @@ export function useSearchForm() {
   return {
     species,
     options,
-    getCaption,
     radiusKm,
     lastOrigin: lastSearch.origin,
     isLocating,

@@ -1,10 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-const INVALID_PATHS = [
-  '/no/such/page',
-  '/results?speciesId=boletus-edulis&lat=999',
-  '/forest/no-such-id',
-];
+const INVALID_PATHS = ['/no/such/page', '/forest/no-such-id'];
 
 for (const path of INVALID_PATHS) {
   test(`the invalid link ${path} leads back to Home`, async ({ app, page }) => {

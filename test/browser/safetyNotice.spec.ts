@@ -27,11 +27,13 @@ test('neither a link nor the back button bypasses the safety notice', async ({ a
   await expect(getAcceptButton(page)).toBeVisible();
 });
 
-test('the accepted safety notice is not shown after a restart', async ({ app, page }) => {
+test('the accepted notice and the selected radius survive a restart', async ({ app, page }) => {
+  const radiusChip = page.getByRole('radio', { name: /^50\skm/ });
   await app.launch('/', { settings: null });
   await getAcceptButton(page).click();
+  await radiusChip.click();
 
   await app.restart();
 
-  await expect(getHomeTitle(page)).toBeVisible();
+  await expect(radiusChip).toBeChecked();
 });

@@ -1,8 +1,15 @@
+import { SAMPLE_ORIGIN } from '@/dev/forests/sampleArea';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time/clock';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 
 import { expect, test } from './support/fixtures';
-import { getForestRows, getResultsPath, SEARCH_CALL } from './support/searchSteps';
+import {
+  findForests,
+  getForestRows,
+  getResultsPath,
+  SEARCH_CALL,
+  setLocation,
+} from './support/searchSteps';
 
 const getRecentSearch = (page) => page.getByRole('button', { name: /^Cep.*Updated/ });
 
@@ -45,7 +52,7 @@ test('a search survives a failed refresh followed by a restart', async ({ app, p
   await page.route(SEARCH_CALL, (route) => route.abort());
   await page.clock.fastForward(HOUR_MS);
   await app.restart(getResultsPath());
-  await app.waitForStoredText('queryCache', '"errorUpdateCount":1');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 
   await app.goOffline();
   await app.restart(getResultsPath());
@@ -53,11 +60,16 @@ test('a search survives a failed refresh followed by a restart', async ({ app, p
   await expect(getForestRows(page)).toHaveText(expectedRow);
 });
 
-test('a slow refresh stops at 30 s with the cached result and Retry', async ({ app, page }) => {
-  const expectedRow = await launchAndCacheSearch(app);
+test('a slow search from 100 m away stops at 30 s with the cached result and Retry', async ({
+  app,
+  page,
+}) => {
+  const expectedRow = await launchAndCacheSearch(app, { settings: { lastRadiusKm: 10 } });
   await page.route(SEARCH_CALL, () => {});
   await page.clock.fastForward(HOUR_MS);
-  await app.restart(getResultsPath());
+  await setLocation(page, { ...SAMPLE_ORIGIN, lat: SAMPLE_ORIGIN.lat + 0.001 });
+  await app.restart();
+  await findForests(page);
   await expect(app.getText('Updating the scores…')).toBeVisible();
 
   await page.clock.fastForward(30 * SECOND_MS);

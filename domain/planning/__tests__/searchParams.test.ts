@@ -1,4 +1,4 @@
-import { encodeSearchParams, parseSearchParams } from '../searchParams';
+import { encodeSearchParams, isSimilarRequest, parseSearchParams } from '../searchParams';
 
 const REQUEST = {
   speciesId: 'boletus-edulis',
@@ -21,4 +21,13 @@ test.each([
   { speciesId: undefined },
 ])('%j is rejected', (changes) => {
   expect(parseSearchParams({ ...encodeSearchParams(REQUEST), ...changes })).toBeNull();
+});
+
+test.each([
+  [{ origin: { lat: 49.411, lon: -8.695 } }, true],
+  [{ origin: { lat: 49.415, lon: -8.695 } }, false],
+  [{ radiusKm: 50 }, false],
+  [{ speciesId: 'morchella-esculenta' }, false],
+])('isSimilarRequest with %j returns %s', (changes, expected) => {
+  expect(isSimilarRequest(REQUEST, { ...REQUEST, ...changes })).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { createSpecies } from '@/test/support/speciesFactory';
-import { createCellWeather, TODAY } from '@/test/support/weatherFactory';
+import { createCellWeather, createColumn, TODAY } from '@/test/support/weatherFactory';
 
 import { findNextSeasonMonth } from '../nextSeason';
 import { rankSpeciesByWeather, sortByAvailability } from '../speciesOrder';
@@ -30,6 +30,15 @@ test('suggestions hold only species that are in season and in range', () => {
 test('suggestions are ranked by score', () => {
   const needsMoreRain = createSpecies({ id: 'needs-more-rain', minRainMm: 90 });
   expect(rankSpecies([needsMoreRain, inSeason])).toEqual([inSeason, needsMoreRain]);
+});
+
+test('of two suggestions with equal scores, the one without a limiting factor is first', () => {
+  const frostTolerant = createSpecies({ id: 'frost-tolerant', frostTolerant: true });
+  const weather = createCellWeather({ tempMinC: createColumn(-2) });
+
+  const [first] = rankSpeciesByWeather([inSeason, frostTolerant], HEIDELBERG, weather, TODAY);
+
+  expect(first.species).toBe(frostTolerant);
 });
 
 test.each([
