@@ -41,7 +41,11 @@ export function watchPosition(clock: Clock, { onFix, onStatus }: PositionListene
     if (status !== 'watching') return;
     return Location.watchPositionAsync(
       WATCH_OPTIONS,
-      (location) => onFix(convertToFix(location, clock)),
+      (location) => {
+        // Clears an earlier, transient error.
+        onStatus('watching');
+        onFix(convertToFix(location, clock));
+      },
       reportUnavailable,
     );
   }

@@ -22,6 +22,7 @@ export function AlertThresholdSetting() {
       <AppText variant="section">{t('title')}</AppText>
       <AppText>{t('threshold.label')}</AppText>
       <ChipGroup
+        compact
         label={t('threshold.label')}
         options={ALERT_THRESHOLDS.map((value) => ({ value, label: getOptionLabel(value) }))}
         value={currentThreshold}

@@ -31,7 +31,6 @@ export function BearingDial({ bearingDegrees, headingDegrees }: BearingDialProps
   return (
     <View
       aria-hidden
-      testID="bearing-dial"
       style={[dialStyle, { transform: [{ rotate: `${-(headingDegrees ?? 0)}deg` }] }]}
     >
       <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>

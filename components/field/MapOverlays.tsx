@@ -27,7 +27,7 @@ export function ScaleBar({ metersPerPixel }: { metersPerPixel: number }) {
   const { units, formatDistance } = useFormatter();
   const meters = chooseScaleMeters(MAX_SCALE_WIDTH * metersPerPixel, units);
   return (
-    <Column testID="scale-bar" style={styles.scale}>
+    <Column testID="scale-bar" style={[styles.scale, { backgroundColor: colors.card }]}>
       <AppText variant="label" color={colors.heading}>
         {formatDistance(meters / 1000)}
       </AppText>
@@ -68,7 +68,14 @@ export function ZoomButtons({ zoomLevel, canZoomIn, onChange }: ZoomButtonsProps
 
 const styles = StyleSheet.create({
   north: { position: 'absolute', top: spacing.sm, left: spacing.md, alignItems: 'center' },
-  scale: { position: 'absolute', bottom: spacing.md, left: spacing.md },
+  scale: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    left: spacing.sm,
+    padding: spacing.sm,
+    paddingTop: spacing.xs,
+    borderRadius: radii.button,
+  },
   scaleLine: { height: 7, borderWidth: 2, borderTopWidth: 0 },
   zoom: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, borderRadius: radii.button },
 });

@@ -18,6 +18,7 @@ export function OwnForestTypeCard({ mappedForest }: { mappedForest: ForestArea }
         {t(isMapped ? 'ownType.mappedHint' : 'ownType.unmappedHint')}
       </AppText>
       <ChipGroup
+        compact
         label={t('ownType.title')}
         options={[
           ...FOREST_TYPES.map((value) => ({ value, label: t(`common:forestTypes.${value}`) })),

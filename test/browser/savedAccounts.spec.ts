@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { createSignedInClient } from '@/test/support/emulatorClient';
+import { createCarMark, createSavedForest } from '@/test/support/savedForestFactory';
+
+import { expect, test } from './support/fixtures';
+import { confirmDialog, getButton, getField, submitSignIn } from './support/journalSteps';
+import {
+  createAccountRows,
+  getAlertButton,
+  getSavedCards,
+  stubWeatherCells,
+} from './support/savedSteps';
+
+const PLACES = { savedForests: [createSavedForest()], carMark: createCarMark() };
+
+async function expectPlacesShown(app) {
+  await expect(getSavedCards(app.page)).toContainText('Spruce Hill');
+  await expect(app.getText('Back to your car')).toBeVisible();
+}
+
+function listKeysWithPlaces(page) {
+  return page.evaluate(() =>
+    Object.keys(localStorage).filter((key) => localStorage[key].includes('spruce-hill')),
+  );
+}
+
+test.beforeEach(({ page }) => stubWeatherCells(page));
+
+test("a new account takes over the guest's forests and car mark", async ({ app, page }) => {
+  await app.launch('/sign-up', { storage: createAccountRows(PLACES) });
+  await getField(app, 'Email').fill(`${randomUUID()}@example.test`);
+  await getField(app, 'Password').fill(randomUUID());
+  await getButton(app, 'Create account').click();
+  await app.openMenuItem('Saved forests');
+
+  await expectPlacesShown(app);
+  expect(await listKeysWithPlaces(page)).not.toContainEqual(expect.stringContaining('guest'));
+});
+
+test("an existing account takes over the guest's places only when asked", async ({ app }) => {
+  await app.launch('/saved', {
+    user: await createSignedInClient(),
+    storage: createAccountRows(PLACES),
+  });
+  await expect(app.getText('No saved forests yet')).toBeVisible();
+  await getButton(app, 'Move them to my account').click();
+
+  await expectPlacesShown(app);
+  await expect(app.getText('Saved before you signed in')).toBeHidden();
+});
+
+test("one account's places are not shown to the next", async ({ app, page }) => {
+  const [user, nextUser] = await Promise.all([createSignedInClient(), createSignedInClient()]);
+  await app.launch('/saved', { user, storage: createAccountRows(PLACES, user) });
+  await expectPlacesShown(app);
+
+  await app.openMenuItem('Settings');
+  await getButton(app, 'Sign out').click();
+  await confirmDialog(app, 'Sign out');
+  await getButton(app, 'Sign in').click();
+  await submitSignIn(app, nextUser);
+  await app.openMenuItem('Saved forests');
+
+  await expect(app.getText('No saved forests yet')).toBeVisible();
+  await expect(app.getText(/Back to your car|Saved before you signed in/)).toBeHidden();
+  await expect(getAlertButton(page)).toHaveAccessibleName('Alerts');
+});
+
+test('deleting the account erases its places from the phone', async ({ app, page }) => {
+  const user = await createSignedInClient();
+  await app.launch('/delete-account', { user, storage: createAccountRows(PLACES, user) });
+  await getField(app, 'Password').fill(user.password);
+  await getButton(app, 'Delete account for good').click();
+
+  await expect(app.getText('Your account has been deleted')).toBeVisible();
+  await expect.poll(() => listKeysWithPlaces(page)).toEqual([]);
+});
