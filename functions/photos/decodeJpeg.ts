@@ -1,13 +1,13 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { hasJpegSignature, stripJpegMetadata } from '@/domain/media/jpeg';
+import { isCompleteJpeg, stripJpegMetadata } from '@/domain/media/jpeg';
 import { MAX_PHOTO_BYTES } from '@/domain/media/photoPath';
 
 function createPhotoError(message: string): HttpsError {
   return new HttpsError('invalid-argument', message, { field: 'jpegBase64' });
 }
 
-/** Returns the bytes to store: a JPEG within the size limit, without location metadata. */
+/** Returns the bytes to store: a complete JPEG within the size limit, without location metadata. */
 export function decodeJpeg(jpegBase64: string): Uint8Array {
   const bytes = Buffer.from(jpegBase64, 'base64');
   if (bytes.length > MAX_PHOTO_BYTES) {
@@ -15,6 +15,7 @@ export function decodeJpeg(jpegBase64: string): Uint8Array {
       `jpegBase64 decodes to ${bytes.length} bytes; the limit is ${MAX_PHOTO_BYTES}`,
     );
   }
-  if (!hasJpegSignature(bytes)) throw createPhotoError('jpegBase64 is not a base64-encoded JPEG');
+  if (!isCompleteJpeg(bytes))
+    throw createPhotoError('jpegBase64 does not decode to a complete JPEG');
   return stripJpegMetadata(bytes);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
 
-import { stripJpegMetadata } from '@/domain/media/jpeg';
+import { isCompleteJpeg, stripJpegMetadata } from '@/domain/media/jpeg';
 import { createGeotaggedJpeg, createJpeg } from '@/test/support/jpegFactory';
 
 const stripToBuffer = (bytes) => Buffer.from(stripJpegMetadata(bytes));
@@ -35,4 +36,25 @@ test('a malformed header never throws or grows', () => {
     expect(stripJpegMetadata(bytes).length).toBeLessThanOrEqual(bytes.length);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+describe('isCompleteJpeg', () => {
+  test.each([false, true])('accepts a JPEG with progressive=%s', async (progressive) => {
+    const jpeg = await sharp(await createJpeg())
+      .jpeg({ progressive })
+      .toBuffer();
+    expect(isCompleteJpeg(jpeg)).toBe(true);
+  });
+
+  test('refuses a JPEG that is truncated at any length', async () => {
+    const jpeg = await createGeotaggedJpeg();
+    const acceptedLengths = [...jpeg.keys()].filter((length) =>
+      isCompleteJpeg(jpeg.subarray(0, length)),
+    );
+    expect(acceptedLengths).toEqual([]);
+  });
+
+  test('refuses other content between the start and end markers', () => {
+    expect(isCompleteJpeg(Buffer.from('\xff\xd8\xff<html></html>\xff\xd9', 'latin1'))).toBe(false);
+  });
 });
