@@ -3,10 +3,18 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PhotoFiles } from '@/domain/media/photoFiles';
 
+import { EXPORT_DIRECTORY } from './shareFile';
+
 const ROOT_DIRECTORY = 'photos';
+/** The last three names are fixed by expo-image-picker, expo-image-manipulator and expo-print. */
+const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'ImagePicker', 'ImageManipulator', 'Print'];
 
 function getFile(key: string): File {
   return new File(Paths.document, ROOT_DIRECTORY, key);
+}
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
 }
 
 async function readUri(uri: string): Promise<Uint8Array> {
@@ -45,8 +53,13 @@ export function createPhotoFiles(): PhotoFiles {
       if (file.exists) file.delete();
     },
     async removeDirectory(directoryKey) {
-      const directory = new Directory(Paths.document, ROOT_DIRECTORY, directoryKey);
-      if (directory.exists) directory.delete();
+      deleteDirectory(new Directory(Paths.document, ROOT_DIRECTORY, directoryKey));
+    },
+    async removeTemporaryFiles() {
+      for (const name of TEMPORARY_DIRECTORIES) deleteDirectory(new Directory(Paths.cache, name));
+    },
+    async getFreeByteCount() {
+      return Paths.availableDiskSpace;
     },
   };
 }

@@ -9,6 +9,9 @@ import {
 } from '@/domain/journal/journalRow';
 import { createTaskQueue } from '@/domain/journal/taskQueue';
 
+/** On a phone, AsyncStorage.multiGet takes time quadratic in its key count. */
+const READ_BATCH_SIZE = 200;
+
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
   'getAllKeys' | 'getItem' | 'setItem' | 'multiGet' | 'multiSet' | 'multiRemove'
@@ -30,6 +33,7 @@ export class JournalStore {
   private readonly cursorKey: string;
   private readonly onChange: () => void;
   private isClosed = false;
+  private isCursorReset = false;
 
   constructor(storage: KeyValueStorage, keyPrefix: string, onChange: () => void) {
     this.storage = storage;
@@ -40,12 +44,10 @@ export class JournalStore {
 
   loadRows(): Promise<void> {
     return this.enqueueTask(async () => {
-      const keys = await listKeys(this.storage, this.rowKeyPrefix);
-      for (const [key, json] of await this.storage.multiGet(keys)) {
-        const id = key.slice(this.rowKeyPrefix.length);
-        const row = parseRow(json ?? '');
-        if (row?.id === id) this.rows.set(id, row);
-        else this.corruptIds.add(id);
+      const allKeys = await this.storage.getAllKeys();
+      const keys = allKeys.filter((key) => key.startsWith(this.rowKeyPrefix));
+      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+        await this.readRows(keys.slice(start, start + READ_BATCH_SIZE));
       }
     });
   }
@@ -82,17 +84,26 @@ export class JournalStore {
     });
   }
 
+  /** Also resets the cursor, so that the next pull restores the rows that the server has. */
   discardCorruptRows(): Promise<void> {
-    return this.runWrite(() => this.removeRows(this.listCorruptIds()));
+    return this.runWrite(async () => {
+      await this.storage.multiRemove([this.cursorKey]);
+      this.isCursorReset = true;
+      await this.removeRows(this.listCorruptIds());
+    });
   }
 
   /** Server time up to which changes were pulled. A missing or corrupt cursor reads as 0. */
   async readCursor(): Promise<number> {
+    this.isCursorReset = false;
     return Number(await this.storage.getItem(this.cursorKey)) || 0;
   }
 
+  /** Has no effect when the cursor was reset after the last `readCursor`. */
   writeCursor(syncedAtMs: number): Promise<void> {
-    return this.runWrite(() => this.storage.setItem(this.cursorKey, String(syncedAtMs)));
+    return this.runWrite(async () => {
+      if (!this.isCursorReset) await this.storage.setItem(this.cursorKey, String(syncedAtMs));
+    });
   }
 
   /** Refuses new writes, and resolves when the queued ones have finished. */
@@ -107,6 +118,15 @@ export class JournalStore {
       return await this.enqueueTask(write);
     } catch (error) {
       throw new JournalStorageError(error);
+    }
+  }
+
+  private async readRows(keys: string[]): Promise<void> {
+    for (const [key, json] of await this.storage.multiGet(keys)) {
+      const id = key.slice(this.rowKeyPrefix.length);
+      const row = parseRow(json ?? '');
+      if (row?.id === id) this.rows.set(id, row);
+      else this.corruptIds.add(id);
     }
   }
 
@@ -135,17 +155,4 @@ export class JournalStore {
 /** The server keeps the tombstone, so the device does not need to. */
 function isCompletedDeletion(row: JournalRow): boolean {
   return row.content === null && !hasPendingWork(row);
-}
-
-async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
-
-/** Close the user's JournalStore first, or a running sync can write rows back. */
-export async function removeJournalRows(
-  storage: KeyValueStorage,
-  keyPrefix: string,
-): Promise<void> {
-  const keys = await listKeys(storage, `${keyPrefix}/`);
-  if (keys.length > 0) await storage.multiRemove(keys);
 }

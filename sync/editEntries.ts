@@ -30,9 +30,7 @@ async function copyPhoto(
   source: PhotoSource,
   targetKey: string,
 ): Promise<boolean> {
-  if (source.kind === 'uri') {
-    await photoFiles.importFile(source.uri, targetKey);
-  } else if (source.kind === 'file') {
+  if (source.kind === 'file') {
     await photoFiles.copyFile(source.key, targetKey);
   } else {
     // Another device removed this photo while the form was open, so the file may be gone.

@@ -11,6 +11,7 @@ export interface JournalServices {
   photoFiles: PhotoFiles;
   clock: Clock;
   createUuid(): string;
+  isConnectionMetered(): Promise<boolean>;
 }
 
 export interface JournalContext extends JournalServices {

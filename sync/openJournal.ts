@@ -6,6 +6,7 @@ import { JournalStore, type KeyValueStorage } from '@/stores/journalStore';
 import { deleteEntry, saveEntry } from './editEntries';
 import type { JournalContext, JournalServices } from './journalContext';
 import { createPhotoCache, type PhotoCache } from './photoCache';
+import { createPhotoPrefetcher, type PhotoPrefetcher } from './photoPrefetch';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 
@@ -25,7 +26,7 @@ export interface JournalContents {
   corruptRowCount: number;
 }
 
-export interface Journal extends SyncEngine, SyncScheduler, PhotoCache {
+export interface Journal extends SyncEngine, SyncScheduler, PhotoCache, PhotoPrefetcher {
   userId: string;
   /** Returns the same object until a row changes. */
   getContents(): JournalContents;
@@ -58,11 +59,12 @@ export async function openJournal(options: JournalOptions): Promise<Journal> {
   };
   const engine = createSyncEngine(context, onChange);
   const photoCache = createPhotoCache(context);
+  const prefetcher = createPhotoPrefetcher(context, photoCache);
   const scheduler = createSyncScheduler(async () => {
     const { pullCount } = engine.getProgress();
     const isComplete = await engine.runSync();
     // Not awaited: downloads must not delay the next push.
-    if (engine.getProgress().pullCount > pullCount) void photoCache.prefetchPhotos();
+    if (engine.getProgress().pullCount > pullCount) void prefetcher.prefetchPhotos();
     return isComplete;
   });
 
@@ -70,6 +72,7 @@ export async function openJournal(options: JournalOptions): Promise<Journal> {
     ...engine,
     ...scheduler,
     ...photoCache,
+    ...prefetcher,
     userId,
     getContents() {
       contents ??= {

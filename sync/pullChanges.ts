@@ -1,5 +1,5 @@
 import type { ChangePage, EntryRevision } from '@/domain/journal/journalServer';
-import { mergeRemoteRevision } from '@/domain/journal/rowTransitions';
+import { mergeRemoteRevision, restoreCorruptRow } from '@/domain/journal/rowTransitions';
 import { isUuid } from '@/domain/media/photoPath';
 import { SECOND_MS } from '@/domain/time/clock';
 import type { JournalStore, RowUpdate } from '@/stores/journalStore';
@@ -10,12 +10,14 @@ import type { JournalContext } from './journalContext';
 const CURSOR_OVERLAP_MS = 2 * SECOND_MS;
 
 async function mergeRevisions(store: JournalStore, revisions: EntryRevision[]): Promise<void> {
+  const corruptIds = store.listCorruptIds();
   const updates = new Map<string, RowUpdate>();
   for (const remote of revisions) {
-    // pushEntry resolves the conflict of an unpushed row, because it has the clock offset.
-    updates.set(remote.id, (row) =>
-      row && !row.isPushed ? row : mergeRemoteRevision(row, remote),
-    );
+    updates.set(remote.id, (row) => {
+      if (!row && corruptIds.includes(remote.id)) return restoreCorruptRow(remote);
+      // pushEntry resolves the conflict of an unpushed row, because it has the clock offset.
+      return row && !row.isPushed ? row : mergeRemoteRevision(row, remote);
+    });
   }
   await store.updateRows(updates);
 }

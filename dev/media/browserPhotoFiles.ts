@@ -65,5 +65,8 @@ export function createBrowserPhotoFiles(): PhotoFiles {
       const keyRange = IDBKeyRange.bound(`${directory}/`, `${directory}/\uffff`);
       await runRequest('readwrite', (store) => store.delete(keyRange));
     },
+    // A browser keeps picked photos in memory and does not report free disk space.
+    removeTemporaryFiles: async () => undefined,
+    getFreeByteCount: async () => Infinity,
   };
 }

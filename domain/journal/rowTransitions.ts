@@ -1,5 +1,6 @@
-import { getPhotoPaths, type JournalRow } from './journalRow';
+import { getPhotoPaths, listRequiredUploads, type JournalRow } from './journalRow';
 import type { EntryRevision } from './journalServer';
+import { MAX_ENTRY_PHOTOS } from './limits';
 import type { EntryContent } from './types';
 
 export interface LocalChange {
@@ -60,6 +61,11 @@ function createSyncedRow(remote: EntryRevision): JournalRow {
   return { ...remote, deviceTimeMs: null, isPushed: true, pendingUploads: [], pendingRemovals: [] };
 }
 
+/** A corrupt row's upload queue is unknown, so every photo that the device holds is sent again. */
+export function restoreCorruptRow(remote: EntryRevision): JournalRow {
+  return { ...createSyncedRow(remote), pendingUploads: getPhotoPaths(remote) };
+}
+
 /** Last write wins. `row` must have its server time assigned. */
 export function mergeRemoteRevision(row: JournalRow | null, remote: EntryRevision): JournalRow {
   if (!row) return createSyncedRow(remote);
@@ -81,6 +87,33 @@ export function mergeRemoteRevision(row: JournalRow | null, remote: EntryRevisio
     ...createSyncedRow(remote),
     pendingUploads: getUnion(row.pendingUploads, getIntersection(remotePaths, row.pendingRemovals)),
     pendingRemovals: getDifference(knownPaths, remotePaths),
+  };
+}
+
+/**
+ * Merges `remote` into an unpushed row. The last write wins, but a photo that the losing edit added
+ * may exist nowhere else, so it is appended to the winner as revision `mergeRevisionId`.
+ */
+export function resolveConflict(
+  row: JournalRow,
+  remote: EntryRevision,
+  mergeRevisionId: string,
+): JournalRow {
+  const winner = mergeRemoteRevision(row, remote);
+  if (!winner.content) return winner;
+
+  const loserPaths = isNewer(row, remote)
+    ? getDifference(getPhotoPaths(remote), row.pendingRemovals)
+    : listRequiredUploads(row);
+  const photoPaths = getUnion(winner.content.photoPaths, loserPaths).slice(0, MAX_ENTRY_PHOTOS);
+  if (photoPaths.length === winner.content.photoPaths.length) return winner;
+  return {
+    ...winner,
+    revisionId: mergeRevisionId,
+    updatedAtMs: winner.updatedAtMs + 1,
+    content: { ...winner.content, photoPaths },
+    isPushed: false,
+    pendingRemovals: getDifference(winner.pendingRemovals, photoPaths),
   };
 }
 

@@ -36,9 +36,7 @@ export type PhotoSource =
   /** One of the entry's current `photoPaths`. */
   | { kind: 'saved'; path: string }
   /** A PhotoFiles key. The journal makes its own copy and leaves the source in place. */
-  | { kind: 'file'; key: string }
-  /** The local URI of a compressed JPEG. */
-  | { kind: 'uri'; uri: string };
+  | { kind: 'file'; key: string };
 
 export interface EntryInput extends EntryFields {
   /** A UUID chosen by the caller, so that a repeated save updates the same entry. */

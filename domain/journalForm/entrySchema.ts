@@ -7,6 +7,7 @@ import {
   MAX_QUANTITY,
   MAX_SPECIES_TEXT_LENGTH,
 } from '@/domain/journal/limits';
+import type { PhotoSource } from '@/domain/journal/types';
 import type { Clock } from '@/domain/time/clock';
 
 import { resolveFormTime, type FormTime } from './formTime';
@@ -15,7 +16,6 @@ import {
   type EntryFormValues,
   type FormForest,
   type FormLocation,
-  type FormPhoto,
   type FormSpecies,
 } from './formValues';
 
@@ -32,7 +32,7 @@ const MIN_YEAR = 1900;
 
 export function createEntrySchema(clock: Clock): ObjectSchema<EntryFormValues> {
   return object({
-    photos: mixed<FormPhoto[]>()
+    photos: mixed<PhotoSource[]>()
       .required()
       .test('count', 'tooManyPhotos', (photos) => photos.length <= MAX_ENTRY_PHOTOS),
     species: mixed<FormSpecies>()

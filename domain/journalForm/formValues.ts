@@ -7,8 +7,6 @@ import type { EntryContent, EntryInput, PhotoSource } from '@/domain/journal/typ
 
 import { createFormTime, resolveFormTime, type FormTime } from './formTime';
 
-export type FormPhoto = Exclude<PhotoSource, { kind: 'uri' }>;
-
 export interface FormSpecies {
   id: string | null;
   text: string;
@@ -28,7 +26,7 @@ export interface FormForest {
 
 /** Values that must change together share one field, because drafts are merged by field. */
 export interface EntryFormValues {
-  photos: FormPhoto[];
+  photos: PhotoSource[];
   species: FormSpecies;
   time: FormTime;
   location: FormLocation | null;

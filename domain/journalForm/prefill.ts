@@ -3,9 +3,10 @@ import moment from 'moment';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { coordinatesSchema } from '@/domain/geo/coordinatesSchema';
 import { MAX_ID_LENGTH } from '@/domain/journal/limits';
+import type { PhotoSource } from '@/domain/journal/types';
 import { getAccountFileKey } from '@/domain/media/photoFiles';
 
-import { createEmptyValues, type EntryFormValues, type FormPhoto } from './formValues';
+import { createEmptyValues, type EntryFormValues } from './formValues';
 
 /** Route parameters of the entry form. A link can supply them too, so invalid ones are ignored. */
 export type EntryPrefill = {
@@ -70,15 +71,15 @@ export function applySpeciesPrefill(
 
 /** Appends the prefill's photos that belong to `userId` and are not in `photos` yet. */
 export function applyPhotoPrefill(
-  photos: FormPhoto[],
+  photos: PhotoSource[],
   prefill: EntryPrefill,
   userId: string,
-): FormPhoto[] {
+): PhotoSource[] {
   const fileNames = photos
     .filter((photo) => photo.kind === 'file')
     .map(({ key }) => getFileName(key));
   const addedKeys = (prefill.photoKeys?.split(',') ?? [])
     .filter((key) => FILE_KEY_PATTERN.test(key) && key.startsWith(getAccountFileKey(userId, '')))
     .filter((key) => !fileNames.includes(getFileName(key)));
-  return [...photos, ...addedKeys.map((key): FormPhoto => ({ kind: 'file', key }))];
+  return [...photos, ...addedKeys.map((key): PhotoSource => ({ kind: 'file', key }))];
 }

@@ -3,7 +3,7 @@
  * directory on update, so persist keys and never the URIs from `getUri`.
  */
 export interface PhotoFiles {
-  /** Copies a local or `data:` URI, such as a picker result, to `key`. */
+  /** Copies a local or `data:` URI to `key`. */
   importFile(sourceUri: string, key: string): Promise<void>;
   writeBytes(key: string, bytes: Uint8Array): Promise<void>;
   /** Rejects when `sourceKey` does not exist. */
@@ -16,6 +16,9 @@ export interface PhotoFiles {
   removeFile(key: string): Promise<void>;
   /** Recursive. Succeeds when `directory` does not exist. */
   removeDirectory(directory: string): Promise<void>;
+  /** Removes the picked photos, reports and exports from the cache directory. */
+  removeTemporaryFiles(): Promise<void>;
+  getFreeByteCount(): Promise<number>;
 }
 
 /** Holds all of an account's files, so that one removal clears the account. */

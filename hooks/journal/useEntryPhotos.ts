@@ -4,8 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '@/context/ServicesContext';
+import type { PhotoSource } from '@/domain/journal/types';
 import { NEW_ENTRY_ROUTE_ID, type FormSetup } from '@/domain/journalForm/formSetup';
-import type { EntryFormValues, FormPhoto } from '@/domain/journalForm/formValues';
+import type { EntryFormValues } from '@/domain/journalForm/formValues';
 import { getFileName } from '@/domain/journalForm/prefill';
 import { parseExifDate } from '@/domain/media/exifDate';
 import { usePhotoPicker, type CompressedPhoto } from '@/hooks/photos/usePhotoPicker';
@@ -43,7 +44,7 @@ export function useEntryPhotos(
   }
 
   async function copyIntoDraft(sourceKey: string): Promise<void> {
-    const copy: FormPhoto = { kind: 'file', key: `${draftDirectory}/${getFileName(sourceKey)}` };
+    const copy: PhotoSource = { kind: 'file', key: `${draftDirectory}/${getFileName(sourceKey)}` };
     await photoFiles.copyFile(sourceKey, copy.key);
     setPhotos(
       getValues('photos').map((photo) =>

@@ -3,13 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import type { AppServices } from '@/context/services';
+import { isConnectionMetered } from '@/device/meteredConnection';
 import { createTaskQueue } from '@/domain/journal/taskQueue';
-import { getAccountDirectory, type PhotoFiles } from '@/domain/media/photoFiles';
 import { getFirebase } from '@/firebase/client';
 import { getSignedInUserId } from '@/firebase/currentUser';
 import { createJournalServer } from '@/firebase/journal';
 import { getAccountKey } from '@/stores/accountStorage';
-import { removeJournalRows } from '@/stores/journalStore';
 import { openJournal, type Journal, type JournalContents } from '@/sync/openJournal';
 import { INITIAL_SYNC_PROGRESS, type SyncProgress } from '@/sync/syncEngine';
 
@@ -60,6 +59,7 @@ export function startJournalSession(userId: string, services: AppServices): Prom
         photoFiles: services.photoFiles,
         clock: services.clock,
         createUuid: randomUUID,
+        isConnectionMetered,
         getSignedInUserId,
         onChange: publishJournalState,
       });
@@ -75,14 +75,9 @@ export function startJournalSession(userId: string, services: AppServices): Prom
   });
 }
 
-export function stopJournalSession(): Promise<void> {
-  return enqueueTransition(closeCurrentJournal);
-}
-
-export function removeLocalJournal(userId: string, photoFiles: PhotoFiles): Promise<void> {
+/** Resolves once the journal of `userId` can no longer write to storage. */
+export function stopJournalSession(userId: string): Promise<void> {
   return enqueueTransition(async () => {
     if (useJournalSessionStore.getState().userId === userId) await closeCurrentJournal();
-    await removeJournalRows(AsyncStorage, getAccountKey(userId, 'journal'));
-    await photoFiles.removeDirectory(getAccountDirectory(userId));
   });
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useTemporaryFileCleanup } from '@/hooks/account/useTemporaryFileCleanup';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -15,11 +16,12 @@ export function useJournalSync(): void {
   const userId = useSessionStore((session) => session.user?.uid);
   const isRestoring = useSessionStore((session) => session.isRestoring);
   const journal = useJournalState((state) => state.journal);
+  useTemporaryFileCleanup();
 
   useEffect(() => {
     if (!userId) return;
     void startJournalSession(userId, services);
-    return () => void stopJournalSession();
+    return () => void stopJournalSession(userId);
   }, [userId, services]);
 
   useEffect(() => {

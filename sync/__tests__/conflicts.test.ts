@@ -105,7 +105,39 @@ test('a queued photo is still uploaded after another device edits the entry', as
   expect(await tablet.loadPhotoTexts(id)).toEqual(['cap']);
 });
 
-test('the winner of a conflict removes the photos that only the loser listed', async () => {
+describe.each(['first', 'last'])('the losing edit adds a photo and syncs %s', (loserOrder) => {
+  async function createConflict(getWinningChanges) {
+    const scenario = await createSharedEntry();
+    const { phone, tablet, backend, id } = scenario;
+    await tablet.editEntry(id, { notes: 'earlier' }, [tablet.createPhoto('stem')]);
+    backend.advanceTime(MINUTE_MS);
+    await phone.editEntry(id, getWinningChanges(phone));
+    if (loserOrder === 'first') await tablet.runSync();
+    await syncInOrder(phone, tablet, phone);
+    return scenario;
+  }
+
+  test("the entry has the winner's text and both photos", async () => {
+    const { phone, id } = await createConflict(() => ({ notes: 'later' }));
+    expect(phone.getEntry(id).notes).toBe('later');
+    expect(await phone.loadPhotoTexts(id)).toEqual(['cap', 'stem']);
+  });
+
+  test('a photo that the winner removed stays removed', async () => {
+    const { account } = await createConflict(() => ({ photos: [] }));
+    expect(account.listPhotoTexts()).toEqual(['stem']);
+  });
+
+  test("at the photo limit, the winner's photos are kept", async () => {
+    const texts = ['1', '2', '3', '4', '5', '6'];
+    const { account } = await createConflict((phone) => ({
+      photos: texts.map((text) => phone.createPhoto(text)),
+    }));
+    expect(account.listPhotoTexts()).toEqual(texts);
+  });
+});
+
+test('a later deletion also removes the photo that the losing edit added', async () => {
   const { phone, tablet, account, backend, id } = await createSharedEntry();
   await tablet.editEntry(id, {}, [tablet.createPhoto('stem')]);
   backend.advanceTime(MINUTE_MS);

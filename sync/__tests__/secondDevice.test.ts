@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { PREFETCH_ENTRY_COUNT } from '@/sync/photoCache';
+import { METERED_ENTRY_COUNT, MIN_FREE_BYTES } from '@/sync/photoPrefetch';
 import { rejectCall } from '@/test/support/journalDevice';
 import { countNetworkCalls, createScenario, syncInOrder } from '@/test/support/journalScenario';
 
@@ -34,8 +34,9 @@ test('photos that were shown once stay available offline after a restart', async
   expect(await tablet.loadPhotoTexts(id)).toEqual(['cap', 'stem']);
 });
 
-test('an automatic sync downloads recent photos before they are shown', async () => {
+test('an automatic sync downloads recent photos, even on a metered connection', async () => {
   const { tablet, id } = await createPulledEntry();
+  tablet.isMetered = true;
 
   tablet.journal.setSyncEnabled(true);
   await new Promise(setImmediate);
@@ -44,15 +45,38 @@ test('an automatic sync downloads recent photos before they are shown', async ()
   expect(await tablet.loadPhotoTexts(id)).toEqual(['cap', 'stem']);
 });
 
-test('photos of older entries are not prefetched', async () => {
+test.each([
+  ['are prefetched on an unmetered connection', false, ['cap', 'stem']],
+  ['are not prefetched on a metered connection', true, []],
+])('photos of older entries %s', async (_description, isMetered, expectedTexts) => {
   const { tablet } = await createPulledEntry();
-  for (let index = 0; index < PREFETCH_ENTRY_COUNT; index += 1) {
+  tablet.isMetered = isMetered;
+  for (let index = 0; index < METERED_ENTRY_COUNT; index += 1) {
     await tablet.addEntry({ foundAt: '2026-10-06T10:00:00.000Z' });
   }
 
   await tablet.journal.prefetchPhotos();
 
+  expect([...tablet.photoFiles.files.values()].map(String)).toEqual(expectedTexts);
+});
+
+test('the prefetch leaves free storage for new entries', async () => {
+  const { tablet } = await createPulledEntry();
+  tablet.photoFiles.freeByteCount = MIN_FREE_BYTES - 1;
+
+  await tablet.journal.prefetchPhotos();
+
   expect(tablet.photoFiles.files.size).toBe(0);
+});
+
+test('a repeated prefetch does not check downloaded photos again', async () => {
+  const { tablet } = await createPulledEntry();
+  await tablet.journal.prefetchPhotos();
+  tablet.interceptDisk = jest.fn(rejectCall);
+
+  await tablet.journal.prefetchPhotos();
+
+  expect(tablet.interceptDisk).not.toHaveBeenCalled();
 });
 
 test('the prefetch continues past a photo that is not on the server', async () => {

@@ -33,6 +33,7 @@ export class JournalDevice {
   interceptNetwork = forwardCall;
   interceptDisk = forwardCall;
   clockSkewMs = 0;
+  isMetered = false;
   signedInUserId = null;
   journal = null;
   backend;
@@ -59,6 +60,7 @@ export class JournalDevice {
       ),
       clock: { getTime: () => this.backend.clock.getTime() + this.clockSkewMs },
       createUuid: randomUUID,
+      isConnectionMetered: async () => this.isMetered,
       getSignedInUserId: () => this.signedInUserId,
       onChange: () => undefined,
     });
@@ -83,7 +85,7 @@ export class JournalDevice {
 
   /** A picked photo. `contents` can be a string, so that assertions can name the photo. */
   createPhoto(contents) {
-    return { kind: 'uri', uri: this.photoFiles.addCacheFile(Buffer.from(contents)) };
+    return { kind: 'file', key: this.photoFiles.addDraftFile(Buffer.from(contents)) };
   }
 
   async addEntry(overrides = {}) {

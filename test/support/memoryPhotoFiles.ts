@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
-/** PhotoFiles in memory, with a cache directory for picker results and a movable `rootUri`. */
+/** PhotoFiles in memory, with a movable `rootUri`. `files` excludes the drafts' photos. */
 export function createMemoryPhotoFiles() {
   const photoFiles = {
     files: new Map(),
-    cacheFiles: new Map(),
+    draftFiles: new Map(),
     rootUri: 'file:///documents/',
     isFull: false,
+    freeByteCount: Infinity,
 
-    addCacheFile(bytes) {
-      const uri = `file:///cache/${randomUUID()}.jpg`;
-      photoFiles.cacheFiles.set(uri, bytes);
-      return uri;
+    addDraftFile(bytes) {
+      const key = `drafts/${randomUUID()}.jpg`;
+      photoFiles.draftFiles.set(key, bytes);
+      return key;
     },
     readUri(uri) {
       if (uri.startsWith('data:')) return Buffer.from(uri.split(',')[1], 'base64');
-      const bytes = uri.startsWith(photoFiles.rootUri)
-        ? photoFiles.files.get(uri.slice(photoFiles.rootUri.length))
-        : photoFiles.cacheFiles.get(uri);
+      const key = uri.replace(photoFiles.rootUri, '');
+      const bytes = photoFiles.files.get(key) ?? photoFiles.draftFiles.get(key);
       if (!bytes) throw new Error(`No file exists at uri=${uri}`);
       return Buffer.from(bytes);
     },
@@ -26,6 +26,8 @@ export function createMemoryPhotoFiles() {
     copyFile: (sourceKey, key) => photoFiles.importFile(photoFiles.rootUri + sourceKey, key),
     readBytes: async (key) => photoFiles.files.get(key) ?? null,
     getUri: async (key) => (photoFiles.files.has(key) ? photoFiles.rootUri + key : null),
+    getFreeByteCount: async () => photoFiles.freeByteCount,
+    removeTemporaryFiles: async () => undefined,
     async writeBytes(key, bytes) {
       if (photoFiles.isFull) throw new Error('No space left on device');
       photoFiles.files.set(key, bytes);

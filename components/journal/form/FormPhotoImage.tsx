@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PhotoFileImage } from '@/components/photos/PhotoFileImage';
 import { AppText, Column } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import type { FormPhoto } from '@/domain/journalForm/formValues';
+import type { PhotoSource } from '@/domain/journal/types';
 import { usePhotoUri } from '@/hooks/journalSync/usePhotoUri';
 
 interface PhotoProps extends Pick<ImageProps, 'contentFit'> {
@@ -13,7 +13,7 @@ interface PhotoProps extends Pick<ImageProps, 'contentFit'> {
 }
 
 /** Fills its parent. */
-export function FormPhotoImage({ photo, ...photoProps }: PhotoProps & { photo: FormPhoto }) {
+export function FormPhotoImage({ photo, ...photoProps }: PhotoProps & { photo: PhotoSource }) {
   if (photo.kind === 'saved') return <SavedPhoto path={photo.path} {...photoProps} />;
   return <PhotoFileImage fileKey={photo.key} {...photoProps} style={StyleSheet.absoluteFill} />;
 }

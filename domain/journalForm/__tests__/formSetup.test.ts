@@ -66,6 +66,16 @@ describe('drafts', () => {
     });
   });
 
+  test('a save that replaces a photo keeps one that was synced while the form was open', () => {
+    const baseValues = convertToFormValues({ ...ENTRY, photoPaths: ['removed.jpg'] });
+    const values = { ...baseValues, photos: [{ kind: 'file', key: 'added.jpg' }] };
+    const latestEntry = { ...ENTRY, photoPaths: ['removed.jpg', 'synced.jpg'] };
+    expect(rebaseValues(values, baseValues, latestEntry).photos).toEqual([
+      { kind: 'file', key: 'added.jpg' },
+      { kind: 'saved', path: 'synced.jpg' },
+    ]);
+  });
+
   test('an id with neither an entry nor a draft opens no form', () => {
     expect(openForm(randomUUID())).toBeNull();
   });

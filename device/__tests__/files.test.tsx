@@ -1,6 +1,10 @@
 import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import { createPhotoFiles } from '@/device/photoFiles';
+import { shareFile } from '@/device/shareFile';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const BYTES = [0xff, 0xd8, 0xff, 0x00];
 const KEY = 'accounts/owner/journal/entry/photo.jpg';
@@ -40,7 +44,7 @@ test('a failed write leaves no file at the key', async () => {
   expect(await photoFiles.getUri(KEY)).toBeNull();
 });
 
-test('an imported picker result survives the removal of the cache file', async () => {
+test('an imported file survives the removal of its source', async () => {
   const cacheFile = new File(Paths.cache, 'picked.jpg');
   cacheFile.write(Uint8Array.from(BYTES));
 
@@ -81,4 +85,57 @@ test("removing an account's directory keeps the other accounts' files", async ()
 
   expect(await photoFiles.getUri(KEY)).toBeNull();
   expect(await readByteList('accounts/owner2/photo.jpg')).toEqual(BYTES);
+});
+
+describe('removeTemporaryFiles', () => {
+  test.each(['ImagePicker', 'ImageManipulator', 'Print'])(
+    'removes the files in %s',
+    async (name) => {
+      const file = new File(Paths.cache, name, 'file');
+      file.create({ intermediates: true });
+
+      await photoFiles.removeTemporaryFiles();
+
+      expect(file.exists).toBe(false);
+    },
+  );
+
+  test('keeps saved photos', async () => {
+    await writePhoto();
+    await photoFiles.removeTemporaryFiles();
+    expect(await readByteList(KEY)).toEqual(BYTES);
+  });
+});
+
+describe('shareFile', () => {
+  const CSV_FILE = { fileName: 'journal.csv', mimeType: 'text/csv', contents: 'Röhrling,"a\n\nb"' };
+
+  function getLastSharedFile() {
+    return new File(shareAsync.mock.lastCall[0]);
+  }
+
+  test('shares a file with the given contents', async () => {
+    await shareFile(CSV_FILE);
+    expect(await getLastSharedFile().text()).toBe(CSV_FILE.contents);
+  });
+
+  test('passes the file name and the MIME type to the share sheet', async () => {
+    await shareFile(CSV_FILE);
+    expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/journal\.csv$/), {
+      mimeType: 'text/csv',
+    });
+  });
+
+  test('removes the previous export', async () => {
+    await shareFile(CSV_FILE);
+    const previousFile = getLastSharedFile();
+    await shareFile({ ...CSV_FILE, fileName: 'journal.gpx' });
+    expect(previousFile.exists).toBe(false);
+  });
+
+  test('the export is removed with the temporary files', async () => {
+    await shareFile(CSV_FILE);
+    await photoFiles.removeTemporaryFiles();
+    expect(getLastSharedFile().exists).toBe(false);
+  });
 });
