@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useDrawerTabIndex } from '@/hooks/useDrawerTabIndex';
 import { useTheme } from '@/hooks/useTheme';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -14,6 +15,7 @@ export function MenuProfile({ onNavigate }: { onNavigate: () => void }) {
   const { t } = useTranslation('account');
   const { menu } = useTheme().colors;
   const user = useSessionStore((session) => session.user);
+  const tabIndex = useDrawerTabIndex();
 
   function openAccount(): void {
     onNavigate();
@@ -21,7 +23,11 @@ export function MenuProfile({ onNavigate }: { onNavigate: () => void }) {
   }
 
   return (
-    <Touchable onPress={openAccount} style={[styles.profile, { borderBottomColor: menu.divider }]}>
+    <Touchable
+      tabIndex={tabIndex}
+      onPress={openAccount}
+      style={[styles.profile, { borderBottomColor: menu.divider }]}
+    >
       <Avatar email={user?.email} />
       <Column fill>
         <AppText variant="heading" color={menu.text}>
