@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { AppText, Button, Column, EmptyState } from '@/components/ui';
+import { AppText, Banner, Button, Column, EmptyState } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { IdentifyResponse } from '@/domain/identify/types';
 import { openJournalForm, type Specimen } from '@/hooks/identify/specimen';
@@ -45,6 +45,9 @@ export function ResultPage({ specimen, response, titleAction, onChangePhotos }: 
             <AppText variant="section">{t('candidates.title')}</AppText>
             <AppText variant="caption">{t('candidates.caveat')}</AppText>
           </Column>
+          {response.hasDroppedName && (
+            <Banner tone="warning" icon="help-circle" message={t('candidates.droppedName')} />
+          )}
           <Column role="list" gap="md">
             {response.candidates.map((candidate) => (
               <CandidateCard key={candidate.name} candidate={candidate} />

@@ -1,5 +1,3 @@
-import type { ModelAnswer } from '@/domain/identify/types';
-
 export type RgbColor = [red: number, green: number, blue: number];
 
 export interface VisionScenario {
@@ -17,8 +15,7 @@ function createContent(confidenceByName: Record<string, number>): string {
     confidence,
     poisonous: false,
   }));
-  const answer: ModelAnswer = { isFungus: candidates.length > 0, candidates };
-  return JSON.stringify(answer);
+  return JSON.stringify({ isFungus: candidates.length > 0, candidates });
 }
 
 export const VISION_SCENARIOS = {

@@ -5,7 +5,7 @@ import { createNameKey, splitNameWords } from './nameText';
 import type { EpithetsByGenus, Hazard, PoisonousTaxa, Taxon } from './types';
 
 /** `poisonousGenus` also marks the genus's unrecorded species as hazardous; `genus` does not. */
-type NameKind = 'scientific' | 'common' | 'genus' | 'poisonousGenus';
+type NameKind = 'scientific' | 'abbreviation' | 'common' | 'genus' | 'poisonousGenus';
 
 export interface NameEntry {
   kind: NameKind;
@@ -34,7 +34,10 @@ function listTaxa(epithetsByGenus: EpithetsByGenus, hazard: Hazard): Taxon[] {
 /** Indexes `name` in full and with its genus abbreviated ("A. phalloides"). */
 function createScientificEntries(name: string, taxon: Taxon): KeyedEntry[] {
   const abbreviatedName = name.replace(/^(\w)\w+ /, '$1. ');
-  return [name, abbreviatedName].map((text) => [getKey(text), { kind: 'scientific', taxon }]);
+  return [
+    [getKey(name), { kind: 'scientific', taxon }],
+    [getKey(abbreviatedName), { kind: 'abbreviation', taxon }],
+  ];
 }
 
 function createGenusEntries(taxa: Taxon[], poisonousGenera: string[]): KeyedEntry[] {
@@ -91,8 +94,9 @@ export function createNameIndex(speciesList: Species[], poisonousTaxa: Poisonous
   for (const [name, aliases] of Object.entries(poisonousTaxa.aliases)) {
     const taxon = index.get(getKey(name))?.taxon;
     if (!taxon) throw new Error(`poisonousTaxa.aliases has the unlisted key "${name}"`);
-    for (const alias of aliases)
+    for (const alias of aliases) {
       addEntries(index, [[getKey(alias), { kind: 'scientific', taxon }]]);
+    }
   }
 
   // An accepted name takes precedence over the same name as another species' synonym.

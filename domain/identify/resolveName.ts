@@ -1,56 +1,36 @@
-import { findWorstHazard } from './hazard';
-import { getGenus, type NameEntry, type NameIndex } from './nameIndex';
-import { createNameKey, parseScientificName, splitNameWords } from './nameText';
+import { findMentions, type Mention } from './mentions';
+import { getGenus, type NameIndex } from './nameIndex';
+import { createNameKey, isEpithet, parseScientificName, splitNameWords } from './nameText';
 import type { Taxon } from './types';
 
-const MAX_NAME_WORDS = 7;
 /** Separates the names in text such as "Cep (Boletus edulis)". */
-const SEGMENT_SEPARATOR = /[()[\],;:/|]| [-–—=] /;
+const NAME_SEPARATOR = /[()[\],;:/|]| [-–—=] /;
+/** JSON syntax, and the article in "a pure white", which would match the synonym "A. purus". */
+const PROSE_SEPARATOR = /["{}]| a /;
+const RELATED_SPECIES_PATTERN = /\b(cf|aff|nr|group|complex|agg|s\. ?l|sensu lato)\b/i;
+const OTHER_SPECIES_PATTERN = /look[- ]?alike|-like\b|\bmimic/i;
 
 export interface ResolvedName {
   /** The taxon to display; null when the text matches nothing and is not a scientific name. */
   taxon: Taxon | null;
-  /** Other hazardous taxa that the text mentions. */
-  mentionedTaxa: Taxon[];
+  /** Every hazardous taxon that the text mentions. */
+  hazardousTaxa: Taxon[];
 }
 
-interface Mention extends NameEntry {
-  startIndex: number;
-  endIndex: number;
+/** True for "Russula" in "a red Russula"; false in "Russula vesca", and for "bolete". */
+function isBareGenus({ taxon, startIndex, endIndex }: Mention, words: string[]): boolean {
+  return words[startIndex] === taxon.name.toLowerCase() && !isEpithet(words[endIndex] ?? '');
 }
 
-function findMentions(index: NameIndex, words: string[]): Mention[] {
-  const mentions: Mention[] = [];
-  for (let startIndex = 0; startIndex < words.length; startIndex++) {
-    const maxEndIndex = Math.min(words.length, startIndex + MAX_NAME_WORDS);
-    for (let endIndex = startIndex + 1; endIndex <= maxEndIndex; endIndex++) {
-      const entry = index.get(createNameKey(words.slice(startIndex, endIndex)));
-      if (entry && entry.kind !== 'genus') mentions.push({ ...entry, startIndex, endIndex });
-    }
-  }
-  return mentions;
-}
-
-function containsMention(outer: Mention, inner: Mention): boolean {
-  return (
-    outer !== inner && outer.startIndex <= inner.startIndex && outer.endIndex >= inner.endIndex
-  );
-}
-
-function findHazardousTaxa(index: NameIndex, words: string[]): Taxon[] {
-  const mentions = findMentions(index, words);
-  // "Lepiota" inside "Lepiota procera", a synonym of the parasol, is not a mention of the genus.
-  const longestMentions = mentions.filter(
-    (inner) => !mentions.some((outer) => containsMention(outer, inner)),
-  );
-  // Text such as "Agaricus campestris or xanthodermus" gives the genus only once.
-  const laterEpithetEntries = words
-    .slice(2)
-    .flatMap((word) => index.get(createNameKey([words[0], word])) ?? [])
-    .filter((entry) => entry.kind === 'scientific');
-  return [...longestMentions, ...laterEpithetEntries]
-    .map((entry) => entry.taxon)
-    .filter((taxon) => taxon.hazard !== null);
+/** Text such as "Agaricus campestris or xanthodermus" gives the genus only once. */
+function findTaxaOfLaterEpithets(index: NameIndex, words: string[], mentions: Mention[]): Taxon[] {
+  return [0, ...mentions.map(({ startIndex }) => startIndex)]
+    .flatMap((genusIndex) =>
+      words.slice(genusIndex + 2).map((epithet) => createNameKey([words[genusIndex], epithet])),
+    )
+    .flatMap((key) => index.get(key) ?? [])
+    .filter(({ kind }) => kind === 'scientific' || kind === 'abbreviation')
+    .map(({ taxon }) => taxon);
 }
 
 /** Matches the start of `text`, so an author citation or a variety can follow. */
@@ -59,7 +39,7 @@ function findScientificTaxon(index: NameIndex, text: string): Taxon | null {
   // A hyphenated epithet is two words.
   for (const wordCount of [3, 2]) {
     const entry = index.get(createNameKey(words.slice(0, wordCount)));
-    if (entry?.kind === 'scientific') return entry.taxon;
+    if (entry?.kind === 'scientific' || entry?.kind === 'abbreviation') return entry.taxon;
   }
   const firstWordEntry = index.get(createNameKey(words.slice(0, 1)));
   const isKnownGenus = firstWordEntry && firstWordEntry.kind !== 'common';
@@ -70,22 +50,46 @@ function findScientificTaxon(index: NameIndex, text: string): Taxon | null {
 
 /** A common name must be the whole text, because a "woolly chanterelle" is not a chanterelle. */
 function findNamedTaxon(index: NameIndex, text: string): Taxon | undefined {
+  if (OTHER_SPECIES_PATTERN.test(text)) return undefined;
   const entry = index.get(createNameKey(splitNameWords(text)));
   if (entry) return entry.taxon;
-  return text
-    .split(SEGMENT_SEPARATOR)
-    .flatMap((segment) => findScientificTaxon(index, segment) ?? [])[0];
+  return text.split(NAME_SEPARATOR).flatMap((name) => findScientificTaxon(index, name) ?? [])[0];
 }
 
-export function resolveName(index: NameIndex, text: string): ResolvedName {
-  const hazardousTaxa = findHazardousTaxa(index, splitNameWords(text));
-  const taxon: Taxon | undefined = findNamedTaxon(index, text) ?? hazardousTaxa[0];
-  if (!taxon) return { taxon: null, mentionedTaxa: [] };
+function isInPoisonousGenus(index: NameIndex, taxon: Taxon): boolean {
+  return index.get(createNameKey(splitNameWords(getGenus(taxon.name))))?.kind === 'poisonousGenus';
+}
 
-  const genus = getGenus(taxon.name);
-  const genusHazard = hazardousTaxa.find(({ name }) => name === genus)?.hazard ?? null;
-  return {
-    taxon: { ...taxon, hazard: findWorstHazard([taxon.hazard, genusHazard]) },
-    mentionedTaxa: hazardousTaxa.filter(({ name }) => name !== taxon.name && name !== genus),
-  };
+/** Resolves the text that the model gave as one candidate's name. */
+export function resolveName(index: NameIndex, text: string): ResolvedName {
+  const words = splitNameWords(text);
+  const mentions = findMentions(index, words);
+  const namedTaxon = findNamedTaxon(index, text);
+  const namedGenus = namedTaxon && getGenus(namedTaxon.name);
+  const hazardousTaxa = mentions
+    .filter(
+      (mention) =>
+        mention.kind !== 'genus' ||
+        (mention.taxon.name !== namedGenus && isBareGenus(mention, words)),
+    )
+    .map(({ taxon }) => taxon)
+    .concat(findTaxaOfLaterEpithets(index, words, mentions))
+    .filter(({ hazard }) => hazard !== null);
+  if (!namedTaxon) return { taxon: hazardousTaxa[0] ?? null, hazardousTaxa };
+
+  // "Amanita cf. caesarea" can be another Amanita.
+  const isSuspected =
+    hazardousTaxa.length > 0 ||
+    (RELATED_SPECIES_PATTERN.test(text) && isInPoisonousGenus(index, namedTaxon));
+  const hazard = namedTaxon.hazard ?? (isSuspected ? 'suspected' : null);
+  return { taxon: { ...namedTaxon, hazard }, hazardousTaxa };
+}
+
+/** Searches free text. A genus that is only partly poisonous, such as Boletus, does not count. */
+export function findHazardousTaxa(index: NameIndex, text: string): Taxon[] {
+  return text
+    .split(PROSE_SEPARATOR)
+    .flatMap((segment) => findMentions(index, splitNameWords(segment)))
+    .filter(({ kind, taxon }) => kind !== 'genus' && taxon.hazard !== null)
+    .map(({ taxon }) => taxon);
 }

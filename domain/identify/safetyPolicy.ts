@@ -1,8 +1,8 @@
 import type { Species } from '@/domain/species/types';
 
 import { findWorstHazard, getSeverity } from './hazard';
-import { createNameIndex } from './nameIndex';
-import { resolveName } from './resolveName';
+import { createNameIndex, getGenus } from './nameIndex';
+import { findHazardousTaxa, resolveName } from './resolveName';
 import {
   MAX_CANDIDATES,
   MIN_CONFIDENCE,
@@ -25,6 +25,18 @@ function mergeDuplicates<T extends Taxon>(taxa: T[]): T[] {
   return [...taxaByName.values()];
 }
 
+/** Most severe first. A bare genus is omitted when one of its species is listed. */
+function listDangerousTaxa(taxa: Taxon[]): Taxon[] {
+  const hazardousTaxa = mergeDuplicates(taxa).filter((taxon) => taxon.hazard !== null);
+  const generaOfListedSpecies = hazardousTaxa
+    .filter(({ name }) => name !== getGenus(name))
+    .map(({ name }) => getGenus(name));
+  return hazardousTaxa
+    .filter(({ name }) => !generaOfListedSpecies.includes(name))
+    .map(({ speciesId, name, hazard }) => ({ speciesId, name, hazard }))
+    .sort((first, second) => getSeverity(second.hazard) - getSeverity(first.hazard));
+}
+
 /** Creates the function that turns an untrusted model answer into a displayable result. */
 export function createSafetyPolicy(
   speciesList: Species[],
@@ -39,26 +51,24 @@ export function createSafetyPolicy(
 
   return function applySafetyPolicy(answer) {
     const allCandidates: IdentificationCandidate[] = [];
-    const allMentionedTaxa: Taxon[] = [];
+    const mentionedTaxa = findHazardousTaxa(nameIndex, answer.text);
     for (const { latinName, confidence, poisonous } of answer.candidates) {
-      const { taxon, mentionedTaxa } = resolveName(nameIndex, latinName);
+      const { taxon, hazardousTaxa } = resolveName(nameIndex, latinName);
       if (!taxon) continue;
       const hazard = taxon.hazard ?? (poisonous ? 'suspected' : null);
       allCandidates.push({ ...taxon, hazard, confidence, notes: getNotes(taxon) });
-      allMentionedTaxa.push(...mentionedTaxa);
+      mentionedTaxa.push(...hazardousTaxa);
     }
     allCandidates.sort((first, second) => second.confidence - first.confidence);
+    const hasDroppedName = allCandidates.length < answer.candidates.length;
 
     // The warning is computed before any candidate is hidden or truncated.
-    const dangerousTaxa = mergeDuplicates([...allCandidates, ...allMentionedTaxa])
-      .filter((taxon) => taxon.hazard !== null)
-      .map(({ speciesId, name, hazard }) => ({ speciesId, name, hazard }))
-      .sort((first, second) => getSeverity(second.hazard) - getSeverity(first.hazard));
+    const dangerousTaxa = listDangerousTaxa([...allCandidates, ...mentionedTaxa]);
     const danger = dangerousTaxa.length > 0 || answer.candidates.some(({ poisonous }) => poisonous);
 
     const candidates = mergeDuplicates(answer.isFungus ? allCandidates : [])
       .filter((candidate) => candidate.confidence >= MIN_CONFIDENCE)
       .slice(0, MAX_CANDIDATES);
-    return { isFungus: answer.isFungus, candidates, danger, dangerousTaxa };
+    return { isFungus: answer.isFungus, candidates, danger, dangerousTaxa, hasDroppedName };
   };
 }

@@ -12,6 +12,8 @@ export interface ModelCandidate {
 export interface ModelAnswer {
   isFungus: boolean;
   candidates: ModelCandidate[];
+  /** Everything the model wrote, including extra fields and prose. Never displayed. */
+  text: string;
 }
 
 /** Most severe first. `suspected` means a genus with poisonous members, or the model's own flag. */
@@ -40,6 +42,8 @@ export interface IdentificationResult {
   danger: boolean;
   /** The causes of `danger` that have a displayable name, including hidden candidates. */
   dangerousTaxa: Taxon[];
+  /** True when a candidate was dropped because its name matches nothing and is not scientific. */
+  hasDroppedName: boolean;
 }
 
 export interface IdentifyRequest {

@@ -85,8 +85,8 @@ export async function getResultOrAcquireLease(
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
     const record = await tryAcquireLease(services, identity);
     if (record === null) return null;
-    const { status, isFungus, candidates, danger, dangerousTaxa } = record;
-    if (status === 'done') return { isFungus, candidates, danger, dangerousTaxa };
+    const { status, isFungus, candidates, danger, dangerousTaxa, hasDroppedName } = record;
+    if (status === 'done') return { isFungus, candidates, danger, dangerousTaxa, hasDroppedName };
     await setTimeout(POLL_INTERVAL_MS);
   }
   throw new HttpsError('deadline-exceeded', 'An earlier analysis of these photos is still running');

@@ -33,7 +33,7 @@ function applyToNames(confidenceByName, { poisonous = false, isFungus = true } =
     confidence,
     poisonous,
   }));
-  return applySafetyPolicy({ isFungus, candidates });
+  return applySafetyPolicy({ isFungus, candidates, text: '' });
 }
 
 describe('red warning', () => {
@@ -98,6 +98,8 @@ describe('name matching', () => {
     'Amanita cf. phalloides',
     'cf. Amanita phalloides',
     'Amanita phalloides var. alba',
+    '<i>Amanita</i> <i>phalloides</i>',
+    'Probably Amanita phalloides',
     'A. phalloides',
     'death cap',
     'Deathcaps',
@@ -129,6 +131,24 @@ describe('name matching', () => {
     ]);
   });
 
+  test('never corrects a misspelling to a harmless species', () => {
+    expect(applyToNames({ 'Bolitus edulis': 0.5 }).candidates[0].speciesId).toBeNull();
+  });
+
+  test.each(['Boletus edulis (death cap)', 'Amanita cf. caesarea', 'Amanita caesarea group'])(
+    'marks the candidate "%s" as suspected',
+    (name) => {
+      expect(applyToNames({ [name]: 0.5 }).candidates[0].hazard).toBe('suspected');
+    },
+  );
+
+  test.each([
+    ['Little brown mushroom', true],
+    ['Russula vesca', false],
+  ])('"%s" sets hasDroppedName=%s', (name, expected) => {
+    expect(applyToNames({ [name]: 0.6, Cep: 0.4 }).hasDroppedName).toBe(expected);
+  });
+
   test('keeps a hyphenated epithet whole', () => {
     expect(applyToNames({ 'Boletus rex-veris': 0.5 }).candidates[0].name).toBe('Boletus rex-veris');
   });
@@ -147,6 +167,7 @@ describe('name matching', () => {
     'Woolly chanterelle',
     'Chanterelle (false)',
     'Penny bun look-alike',
+    'Boletus edulis look-alike',
     '<b>42</b>',
   ])('drops "%s"', (name) => {
     expect(applyToNames({ [name]: 0.9 }).candidates).toEqual([]);
