@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CautionTags } from '@/components/species/CautionTags';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { AppText, Banner, Card, Column, Icon, ProgressBar, Row, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
@@ -34,6 +33,7 @@ export function CandidateCard({ candidate }: CandidateProps) {
   );
 }
 
+/** Omits the caution tags, because "Poisonous raw" implies that cooking makes the find safe. */
 function RecordedCandidate({ candidate, species }: CandidateProps & { species: Species }) {
   const text = useSpeciesText()(species);
   return (
@@ -49,7 +49,6 @@ function RecordedCandidate({ candidate, species }: CandidateProps & { species: S
             <Row wrap>
               <AppText variant="heading">{text.commonName}</AppText>
               <HazardTag hazard={candidate.hazard} />
-              <CautionTags cautions={species.cautions} />
             </Row>
             <AppText variant="caption" italic>
               {species.latinName}
