@@ -62,13 +62,15 @@ export function usePhotoPicker({ ownerKey, onPhotos }: PhotoPickerOptions) {
     });
   }, [ownerKey]);
 
-  // The user can change the permission in the system settings and return.
+  // The user can grant access in the system settings and return. The status is not read before a
+  // refused request, because Android reports an expired "Only this time" grant as denied.
   useEffect(() => {
-    const refreshPermission = () => isCameraDenied().then(setCameraDenied);
-    refreshPermission();
-    const subscription = AppState.addEventListener('change', refreshPermission);
+    if (!cameraDenied) return;
+    const subscription = AppState.addEventListener('change', () => {
+      isCameraDenied().then(setCameraDenied);
+    });
     return () => subscription.remove();
-  }, []);
+  }, [cameraDenied]);
 
   return {
     isProcessing: status === 'processing',

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import '@/context/i18n';
@@ -44,6 +44,12 @@ test('a denied camera leaves the gallery and a link to the system settings', asy
   expect(Linking.openSettings).toHaveBeenCalled();
   expect(screen.queryByText('Camera')).toBeNull();
   expect(screen.getByRole('button', { name: 'Gallery' })).toBeEnabled();
+});
+
+test('offers the camera after a one-time permission has expired', async () => {
+  isCameraDenied.mockResolvedValue(true);
+  await renderAsync(<PickerForm />);
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeEnabled();
 });
 
 test('shows an error when the photo cannot be decoded', async () => {
