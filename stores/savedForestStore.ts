@@ -1,6 +1,7 @@
 import {
   addSavedForest,
   applyWeatherCells,
+  hasNewerWeather,
   removeWatchedSpecies,
   type SavedForest,
 } from '@/domain/saved/savedForests';
@@ -39,6 +40,8 @@ export function unwatchSpecies(forestId: string, speciesId: string): Promise<voi
   );
 }
 
-export function updateSavedWeather(cells: Record<string, CellWeather>): Promise<void> {
-  return savedForestStore.updateData((savedForests) => applyWeatherCells(savedForests, cells));
+export async function updateSavedWeather(cells: Record<string, CellWeather>): Promise<void> {
+  // Most refreshes return the stored weather, and every write rescores all forests.
+  if (!hasNewerWeather(savedForestStore.useStore.getState().data, cells)) return;
+  await savedForestStore.updateData((savedForests) => applyWeatherCells(savedForests, cells));
 }

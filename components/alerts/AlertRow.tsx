@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LimitingFactorTags } from '@/components/score/LimitingFactorTags';
+import { ForestTags } from '@/components/forest/ForestTags';
 import { ScoreBadge } from '@/components/score/ScoreBadge';
-import { SpeciesThumbnail } from '@/components/search/SpeciesThumbnail';
+import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
 import { AppText, Card, Column, Icon, IconButton, Touchable, type IconName } from '@/components/ui';
 import { radii, spacing, type Tone } from '@/constants/theme';
 import type { AppAlert } from '@/domain/alerts/types';
@@ -43,7 +43,12 @@ export function AlertRow({ alert, onOpen, onDismiss }: AlertRowProps) {
           <AppText variant="label" style={styles.message}>
             {message}
           </AppText>
-          {alert.kind === 'forest' && <LimitingFactorTags factors={alert.day.limitingFactors} />}
+          {alert.kind === 'forest' && (
+            <ForestTags
+              access={alert.forecast.forest.access}
+              limitingFactors={alert.day.limitingFactors}
+            />
+          )}
         </Column>
       </Touchable>
       <IconButton icon="close" size={20} label={t('dismiss', { title })} onPress={onDismiss} />

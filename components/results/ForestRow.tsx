@@ -1,9 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { LimitingFactorTags } from '@/components/score/LimitingFactorTags';
+import { ForestTags } from '@/components/forest/ForestTags';
 import { ScoreBadge } from '@/components/score/ScoreBadge';
-import { AccentRow, AppText, Column, Icon, Row, Tag } from '@/components/ui';
+import { AccentRow, AppText, Column, Icon } from '@/components/ui';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { useForestTypeLabel } from '@/hooks/saved/useForestTypeLabel';
 import { useForestLabel } from '@/hooks/search/useForestLabel';
@@ -20,13 +19,11 @@ interface ForestRowProps {
 
 export const ForestRow = memo(function ForestRow({ result, origin, onPress }: ForestRowProps) {
   const { forest, score, limitingFactors } = result;
-  const { t } = useTranslation('search');
   const { colors } = useTheme();
   const { formatArea } = useFormatter();
   const { formatOffset, getForestLabel } = useForestLabel();
   const typeLabel = useForestTypeLabel()(forest);
   const band = useBandAppearance()(score?.band);
-  const hasTags = limitingFactors.length > 0 || forest.access !== undefined;
 
   return (
     <AccentRow testID="forest-row" accentColor={band.color} onPress={() => onPress(forest.id)}>
@@ -37,14 +34,7 @@ export const ForestRow = memo(function ForestRow({ result, origin, onPress }: Fo
           <AppText variant="label">{`${band.label} · ${formatOffset(origin, forest.centroid)}`}</AppText>
           <AppText variant="caption">{`${typeLabel} · ${formatArea(forest.areaHa)}`}</AppText>
         </Column>
-        {hasTags && (
-          <Row wrap gap="xs">
-            {forest.access && (
-              <Tag tone="danger" icon="lock-closed" label={t(`access.${forest.access}`)} />
-            )}
-            <LimitingFactorTags factors={limitingFactors} />
-          </Row>
-        )}
+        <ForestTags access={forest.access} limitingFactors={limitingFactors} />
       </Column>
       <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
     </AccentRow>

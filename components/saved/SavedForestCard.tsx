@@ -2,9 +2,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LimitingFactorTags } from '@/components/score/LimitingFactorTags';
-import { SpeciesThumbnail } from '@/components/search/SpeciesThumbnail';
-import { AppText, Card, ChipGroup, Column, IconButton, Row, Tag, Touchable } from '@/components/ui';
+import { ForestTags } from '@/components/forest/ForestTags';
+import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
+import { AppText, Card, ChipGroup, Column, IconButton, Row, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import type { ForestForecast } from '@/domain/saved/forecast';
 import { openSavedForest } from '@/hooks/saved/openSavedForest';
@@ -24,7 +24,7 @@ export const SavedForestCard = memo(function SavedForestCard({
 }: {
   forecast: ForestForecast;
 }) {
-  const { t } = useTranslation(['saved', 'search']);
+  const { t } = useTranslation('saved');
   const { formatArea } = useFormatter();
   const getText = useSpeciesText();
   const typeLabel = useForestTypeLabel()(forest);
@@ -86,14 +86,7 @@ export const SavedForestCard = memo(function SavedForestCard({
       ) : (
         <AppText variant="caption">{t('card.noSpecies')}</AppText>
       )}
-      {(forest.access || limitingFactors.length > 0) && (
-        <Row wrap gap="xs">
-          {forest.access && (
-            <Tag tone="danger" icon="lock-closed" label={t(`search:access.${forest.access}`)} />
-          )}
-          <LimitingFactorTags factors={limitingFactors} />
-        </Row>
-      )}
+      <ForestTags access={forest.access} limitingFactors={limitingFactors} />
       {isRemoving && (
         <RemoveForestDialog
           forestId={forest.id}

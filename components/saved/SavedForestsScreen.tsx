@@ -7,7 +7,7 @@ import { CarShortcut } from '@/components/field/CarShortcut';
 import { DataCredits } from '@/components/results/DataCredits';
 import { RefreshStatus } from '@/components/results/RefreshStatus';
 import { Button, EmptyState, ListScreen, LoadingState } from '@/components/ui';
-import { useForestForecasts } from '@/hooks/saved/useForestForecasts';
+import { useForestForecasts } from '@/context/ForestForecastsContext';
 import { useSavedWeatherQuery } from '@/hooks/saved/useSavedWeatherQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,7 +23,7 @@ export function SavedForestsScreen() {
   const weatherQuery = useSavedWeatherQuery();
   const { data, isError, isFetching, refetch } = weatherQuery;
   const isOutdated = !useIsOnline() || isError || data?.stale;
-  const hasForests = forecasts.length > 0;
+  const hasForests = forecasts !== null && forecasts.length > 0;
 
   useFocusEffect(
     useCallback(() => {
@@ -46,11 +46,11 @@ export function SavedForestsScreen() {
           {hasForests && isOutdated && <RefreshStatus query={weatherQuery} />}
         </>
       }
-      data={forecasts}
+      data={forecasts ?? []}
       initialNumToRender={4}
       keyExtractor={({ forest }) => forest.id}
       renderItem={({ item }) => <SavedForestCard forecast={item} />}
-      ListEmptyComponent={<NoSavedForests />}
+      ListEmptyComponent={forecasts ? <NoSavedForests /> : <LoadingState />}
       ListFooterComponent={
         hasForests ? (
           <DataCredits credits={forecasts.flatMap(({ saved }) => saved.credits)} />
@@ -63,7 +63,6 @@ export function SavedForestsScreen() {
 function NoSavedForests() {
   const { t } = useTranslation(['saved', 'common']);
   const status = savedForestStore.useStore((state) => state.status);
-  if (status === 'loading') return <LoadingState />;
   if (status === 'error') {
     return (
       <EmptyState

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SpeciesThumbnail } from '@/components/search/SpeciesThumbnail';
+import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
 import { SpeciesPickerSheet } from '@/components/species/SpeciesPickerSheet';
 import { AppText, Button, Card, Column, FieldError, IconButton, Row } from '@/components/ui';
 import { MIN_TARGET_SIZE } from '@/constants/theme';

@@ -35,7 +35,8 @@ export function findExtendedEndDates(
   for (const { id, qualifyingDays } of listCandidates(forecasts, threshold)) {
     for (const { date } of qualifyingDays) {
       const endDate = extendedEndDates[id] ?? dismissedEndDates[id];
-      if (endDate && date === addDays(endDate, 1)) extendedEndDates[id] = date;
+      if (!endDate || date <= endDate) continue;
+      if (date === addDays(endDate, 1)) extendedEndDates[id] = date;
     }
   }
   return extendedEndDates;

@@ -1,15 +1,14 @@
-import type { ForestArea } from '@/domain/forests/types';
 import { listResultDates } from '@/domain/planning/resultDates';
-import { assessForest, measureCell } from '@/domain/scoring/assessment';
-import { findBestDay, type DayAssessment } from '@/domain/scoring/week';
+import { assessDates, findBestDay, type DayAssessment } from '@/domain/scoring/week';
 import type { Species } from '@/domain/species/types';
+import { yieldToEventLoop } from '@/domain/time/eventLoop';
 import { estimateUtcOffsetSeconds, getLocalDate } from '@/domain/time/localDate';
-import { getCellKey } from '@/domain/weather/cell';
 import { getFetchDate } from '@/domain/weather/snapshot';
-import type { CellWeather } from '@/domain/weather/types';
 
 import { applyOwnForestType, type OwnForestTypes, type PersonalizedForest } from './ownForestTypes';
 import type { SavedForest } from './savedForests';
+
+const FORESTS_PER_BATCH = 5;
 
 export interface SpeciesForecast {
   species: Species;
@@ -33,16 +32,10 @@ interface ForecastContext {
   timeMs: number;
 }
 
-export function assessDates(
-  species: Species,
-  { centroid, forestType }: ForestArea,
-  weather: CellWeather | null,
-  dates: string[],
-): DayAssessment[] {
-  return dates.map((date) => {
-    const measurement = measureCell(species, getCellKey(centroid), weather ?? undefined, date);
-    return { date, ...assessForest(species, forestType, measurement) };
-  });
+/** The local date at the forest. */
+export function getForestDate({ forest, weather }: SavedForest, timeMs: number): string {
+  const offsetSeconds = weather?.utcOffsetSeconds ?? estimateUtcOffsetSeconds(forest.centroid.lon);
+  return getLocalDate(timeMs, offsetSeconds);
 }
 
 export function listWatchedSpecies(
@@ -54,14 +47,22 @@ export function listWatchedSpecies(
     .filter((species) => species.supportedForSearch);
 }
 
-/** Sorted by the best score of the coming week, then by the earlier day. */
-export function buildForestForecasts(
+/**
+ * Sorted by the best score of the coming week, then by the earlier day. Runs in batches, because
+ * scoring MAX_SAVED_FORESTS at once would block the UI. Resolves to null once `signal` aborts.
+ */
+export async function buildForestForecasts(
   savedForests: SavedForest[],
   context: ForecastContext,
-): ForestForecast[] {
-  return savedForests
-    .map((saved) => buildForestForecast(saved, context))
-    .sort((a, b) => compareBestFirst(a.speciesForecasts[0], b.speciesForecasts[0]));
+  signal: AbortSignal,
+): Promise<ForestForecast[] | null> {
+  const forecasts: ForestForecast[] = [];
+  for (const saved of savedForests) {
+    if (forecasts.length % FORESTS_PER_BATCH === 0) await yieldToEventLoop();
+    if (signal.aborted) return null;
+    forecasts.push(buildForestForecast(saved, context));
+  }
+  return forecasts.sort((a, b) => compareBestFirst(a.speciesForecasts[0], b.speciesForecasts[0]));
 }
 
 function buildForestForecast(
@@ -70,8 +71,7 @@ function buildForestForecast(
 ): ForestForecast {
   const { weather } = saved;
   const forest = applyOwnForestType(saved.forest, ownTypes);
-  const offsetSeconds = weather?.utcOffsetSeconds ?? estimateUtcOffsetSeconds(forest.centroid.lon);
-  const today = getLocalDate(timeMs, offsetSeconds);
+  const today = getForestDate(saved, timeMs);
   const dates = listResultDates(weather ? getFetchDate(weather) : today, today);
 
   const speciesForecasts = listWatchedSpecies(saved, speciesById).map((species) => {

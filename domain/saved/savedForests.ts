@@ -68,15 +68,26 @@ export function listSavedCellKeys(savedForests: SavedForest[]): string[] {
   return [...new Set(savedForests.map(({ forest }) => getCellKey(forest.centroid)))].sort();
 }
 
-/** A forest keeps its stored weather when `cells` has none for it, or only older weather. */
+/** A forest keeps its stored weather unless `cells` has newer weather for it. */
 export function applyWeatherCells(
   savedForests: SavedForest[],
   cells: Record<string, CellWeather>,
 ): SavedForest[] {
-  return savedForests.map((saved) => {
-    const fetchedWeather = cells[getCellKey(saved.forest.centroid)];
-    return { ...saved, weather: findNewestWeather([fetchedWeather, saved.weather ?? undefined]) };
-  });
+  return savedForests.map((saved) => ({ ...saved, weather: selectWeather(saved, cells) }));
+}
+
+export function hasNewerWeather(
+  savedForests: SavedForest[],
+  cells: Record<string, CellWeather>,
+): boolean {
+  return savedForests.some((saved) => selectWeather(saved, cells) !== saved.weather);
+}
+
+function selectWeather(
+  { forest, weather }: SavedForest,
+  cells: Record<string, CellWeather>,
+): CellWeather | null {
+  return findNewestWeather([weather ?? undefined, cells[getCellKey(forest.centroid)]]);
 }
 
 function appendSavedForest(savedForests: SavedForest[], addition: SavedForest): SavedForest[] {

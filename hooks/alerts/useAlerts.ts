@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
+import { useForestForecasts } from '@/context/ForestForecastsContext';
 import { findExtendedEndDates, listForestAlerts } from '@/domain/alerts/forestAlerts';
 import {
   listSeasonAlerts,
@@ -9,8 +10,6 @@ import {
 import type { AppAlert } from '@/domain/alerts/types';
 import { useJournalEntries } from '@/hooks/journalSync/useJournalEntries';
 import { useJournalState } from '@/hooks/journalSync/useJournalState';
-import { useForestForecasts } from '@/hooks/saved/useForestForecasts';
-import { useSavedWeatherQuery } from '@/hooks/saved/useSavedWeatherQuery';
 import { useCatalog } from '@/hooks/species/useCatalog';
 import { useSeasonContext } from '@/hooks/species/useSeasonContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -18,7 +17,6 @@ import { addDismissals, alertStore, useAlertThreshold } from '@/stores/alertStor
 
 /** The alerts that are not dismissed, most urgent first. Mount it once. */
 export function useAlerts(): AppAlert[] {
-  useSavedWeatherQuery();
   const forecasts = useForestForecasts();
   const threshold = useAlertThreshold();
   const isLoading = alertStore.useStore((state) => state.status === 'loading');
@@ -30,7 +28,7 @@ export function useAlerts(): AppAlert[] {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    const extendedEndDates = findExtendedEndDates(forecasts, threshold, endDates);
+    const extendedEndDates = findExtendedEndDates(forecasts ?? [], threshold, endDates);
     if (Object.keys(extendedEndDates).length === 0) return;
     // After a failed write, the next forecast computes the same extension again.
     addDismissals({ endDates: extendedEndDates, eventIds: [] }).catch(() => undefined);
@@ -41,7 +39,7 @@ export function useAlerts(): AppAlert[] {
     const dismissedIds = new Set(eventIds);
     return [
       ...listSyncFailureAlerts(entries, Object.keys(failingEntries)),
-      ...listForestAlerts(forecasts, threshold, endDates),
+      ...listForestAlerts(forecasts ?? [], threshold, endDates),
       ...(isOnline ? listUnidentifiedAlerts(entries) : []),
       ...listSeasonAlerts(entries, speciesById, seasonContext),
     ].filter((alert) => !dismissedIds.has(alert.id));

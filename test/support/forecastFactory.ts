@@ -13,11 +13,11 @@ const SPECIES = [
 ];
 
 /** Scores `savedForests` against createRequirements(). "oak-bolete" needs deciduous trees. */
-export function createForecasts(savedForests, { timestamp = FETCHED_AT, ownTypes = {} } = {}) {
+export function createForecasts(
+  savedForests,
+  { timestamp = FETCHED_AT, ownTypes = {}, signal = new AbortController().signal } = {},
+) {
   const speciesById = new Map(SPECIES.map((species) => [species.id, species]));
-  return buildForestForecasts(savedForests, {
-    speciesById,
-    ownTypes,
-    timeMs: Date.parse(timestamp),
-  });
+  const context = { speciesById, ownTypes, timeMs: Date.parse(timestamp) };
+  return buildForestForecasts(savedForests, context, signal);
 }

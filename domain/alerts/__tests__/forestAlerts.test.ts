@@ -30,8 +30,8 @@ function listAlertDates(forecasts, endDates = {}) {
   return listForestAlerts(forecasts, THRESHOLD, endDates).map(({ day }) => day.date);
 }
 
-test('names the species and the best day', () => {
-  const forecasts = createForecasts([createSavedForest({ weather: SATURDAY_WEATHER })]);
+test('names the species and the best day', async () => {
+  const forecasts = await createForecasts([createSavedForest({ weather: SATURDAY_WEATHER })]);
   expect(listForestAlerts(forecasts, THRESHOLD, {})).toMatchObject([
     { species: { id: 'boletus-edulis' }, day: { date: '2026-10-10' } },
   ]);
@@ -44,17 +44,19 @@ test.each([
   expect(listAlertDates(createWeek([total]))).toHaveLength(expectedCount);
 });
 
-test('an expired week gives no alert', () => {
-  const forecasts = createForecasts([createSavedForest()], { timestamp: '2026-10-25T10:00:00Z' });
+test('an expired week gives no alert', async () => {
+  const forecasts = await createForecasts([createSavedForest()], {
+    timestamp: '2026-10-25T10:00:00Z',
+  });
   expect(listAlertDates(forecasts)).toEqual([]);
 });
 
-test('a forest without weather gives no alert', () => {
-  expect(listAlertDates(createForecasts([createSavedForest({ weather: null })]))).toEqual([]);
+test('a forest without weather gives no alert', async () => {
+  expect(listAlertDates(await createForecasts([createSavedForest({ weather: null })]))).toEqual([]);
 });
 
-test('dismissing one species leaves the alert of another', () => {
-  const forecasts = createForecasts([
+test('dismissing one species leaves the alert of another', async () => {
+  const forecasts = await createForecasts([
     createSavedForest({ speciesIds: ['boletus-edulis', 'oak-bolete'] }),
   ]);
   const [cepAlert] = listForestAlerts(forecasts, THRESHOLD, {});
