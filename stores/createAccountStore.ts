@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { createTaskQueue } from '@/domain/journal/taskQueue';
+
+import { readRow, readRowForUpdate, writeRow, type RowFormat } from './accountRow';
 import { getAccountKey } from './accountStorage';
 import { useSessionStore } from './sessionStore';
 
-interface AccountStoreOptions<Data> {
+interface AccountStoreOptions<Data> extends RowFormat<Data> {
   name: string;
-  version: number;
-  initialData: Data;
 }
 
 interface AccountStoreState<Data> {
@@ -16,42 +17,23 @@ interface AccountStoreState<Data> {
 }
 
 /** Creates state that is stored in one AsyncStorage row per account and follows the session. */
-export function createAccountStore<Data>({
-  name,
-  version,
-  initialData,
-}: AccountStoreOptions<Data>) {
+export function createAccountStore<Data>({ name, ...format }: AccountStoreOptions<Data>) {
+  const { initialData } = format;
   const useStore = create<AccountStoreState<Data>>(() => ({
     status: 'loading',
     data: initialData,
   }));
   const guestKey = getAccountKey(null, name);
+  // Each update must start from the previous one's result.
+  const enqueueTask = createTaskQueue();
   let activeKey: string | null = null;
-  let queue: Promise<unknown> = Promise.resolve();
-
-  /** Serializes storage access, so that each update starts from the previous one's result. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
-
-  async function readData(key: string): Promise<Data> {
-    const row = await AsyncStorage.getItem(key);
-    if (row === null) return initialData;
-    const stored: { version: number; data: Data } = JSON.parse(row);
-    if (stored.version !== version) {
-      throw new Error(`Stored ${name} has version ${stored.version}, expected ${version}`);
-    }
-    return stored.data;
-  }
 
   function publishState(key: string, state: Partial<AccountStoreState<Data>>): void {
     if (key === activeKey) useStore.setState(state);
   }
 
   async function writeData(key: string, data: Data): Promise<void> {
-    await AsyncStorage.setItem(key, JSON.stringify({ version, data }));
+    await writeRow(key, format, data);
     publishState(key, { status: 'ready', data });
   }
 
@@ -64,18 +46,19 @@ export function createAccountStore<Data>({
     activeKey = key;
     useStore.setState({ status: 'loading', data: initialData });
     return enqueueTask(async () => {
-      publishState(key, { status: 'ready', data: await readData(key) });
+      publishState(key, { status: 'ready', data: await readRow(key, format) });
     }).catch(() => publishState(key, { status: 'error' }));
   }
 
-  /** Rejects, and changes nothing, when the row cannot be read or written. */
+  /** Rejects, and changes nothing, when the storage fails or `transform` throws. */
   function updateData(transform: (data: Data) => Data): Promise<void> {
     const key = getSessionKey();
-    return enqueueTask(async () => writeData(key, transform(await readData(key))));
+    return enqueueTask(async () => writeData(key, transform(await readRowForUpdate(key, format))));
   }
 
+  /** Resolves to `initialData` when the guest's row cannot be read. */
   function readGuestData(): Promise<Data> {
-    return readData(guestKey);
+    return readRow(guestKey, format).catch(() => initialData);
   }
 
   /** Merges the guest's row into the signed-in account's, then removes it. A guest keeps the row. */
@@ -83,7 +66,9 @@ export function createAccountStore<Data>({
     const key = getSessionKey();
     if (key === guestKey) return;
     await enqueueTask(async () => {
-      await writeData(key, merge(await readData(key), await readGuestData()));
+      const ownData = await readRowForUpdate(key, format);
+      const guestData = await readRowForUpdate(guestKey, format);
+      await writeData(key, merge(ownData, guestData));
       await AsyncStorage.removeItem(guestKey);
     });
   }
