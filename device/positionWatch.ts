@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import type { PositionFix } from '@/domain/field/positionFix';
 import { SECOND_MS, systemClock, type Clock } from '@/domain/time/clock';
 
-export type WatchStatus = 'watching' | 'denied' | 'unavailable';
+export type WatchStatus = 'watching' | 'denied' | 'approximate' | 'unavailable';
 
 /** Reports degrees clockwise from true north, or null. Returns the unsubscribe function. */
 export type WatchHeading = (onHeading: (headingDegrees: number | null) => void) => () => void;
@@ -63,7 +63,10 @@ export const watchHeading: WatchHeading = (onHeading) => {
 
 async function getWatchStatus(): Promise<WatchStatus> {
   if (!(await Location.hasServicesEnabledAsync())) return 'unavailable';
-  return (await Location.getForegroundPermissionsAsync()).granted ? 'watching' : 'denied';
+  const { granted, ios, android } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return 'denied';
+  // An approximate location is enough for a search, but can be kilometers from the car.
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'watching';
 }
 
 /** The first location of a watch can be an old, cached one, so the fix keeps its age. */

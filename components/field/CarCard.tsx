@@ -19,7 +19,7 @@ export function CarCard({ carMark, fix }: { carMark: CarMark; fix: PositionFix |
   const { t } = useTranslation('field');
   const { formatDistance, formatTimestamp } = useFormatter();
   const markedAt = formatTimestamp(carMark.timeMs, useCurrentTime());
-  const headingDegrees = useHeading();
+  const headingDegrees = useHeading(fix !== null);
   const { runAction, errorMessage } = useStorageAction();
   const [isRemoving, setIsRemoving] = useState(false);
   const offset = fix && computeCarOffset(fix, carMark);

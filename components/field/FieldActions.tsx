@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ConfirmDialog, FieldError, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { NEW_ENTRY_ROUTE_ID } from '@/domain/journalForm/formSetup';
 import type { PositionWatch } from '@/hooks/field/usePositionWatch';
 import { useStorageAction } from '@/hooks/saved/useStorageAction';
 import { setCarMark, useCarMark } from '@/stores/carMarkStore';
@@ -41,7 +42,7 @@ export function FieldActions({
     const forestParams = forestLabel ? { forestId, forestName: forestLabel } : undefined;
     router.navigate({
       pathname: '/entry/[id]',
-      params: { id: 'new', ...coordinates, ...forestParams },
+      params: { id: NEW_ENTRY_ROUTE_ID, ...coordinates, ...forestParams },
     });
   }
 

@@ -19,7 +19,7 @@ export function FixStatus({
   if (status !== 'watching') {
     return (
       <Banner tone="warning" title={t(`fix.${status}`)} message={t(`fix.${status}Hint`)}>
-        {status === 'denied' && (
+        {status !== 'unavailable' && (
           <Button
             variant="secondary"
             label={t('common:actions.openSettings')}

@@ -88,6 +88,15 @@ test('reports disabled location services', async () => {
   expect((await renderWatch()).result.current.status).toBe('unavailable');
 });
 
+test.each([
+  [{ granted: false }, 'denied'],
+  [{ granted: true, ios: { accuracy: 'reduced' } }, 'approximate'],
+  [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
+])('the permission %j gives the status %s', async (permission, expected) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+  expect((await renderWatch()).result.current.status).toBe(expected);
+});
+
 test('an old cached location is stale on arrival', async () => {
   const { result } = await renderWatch();
   await emitLocation({ ageMs: 10 * MINUTE_MS });
@@ -107,8 +116,23 @@ test.each([
   [{ trueHeading: 90.4, accuracy: 1 }, null],
   [{ trueHeading: -1, accuracy: 3 }, null],
 ])('the compass reading %j gives the heading %p', async (reading, expected) => {
-  const { result } = await renderWatch(useHeading);
+  const { result } = await renderWatch(() => useHeading(true));
   const [onHeading] = Location.watchHeadingAsync.mock.lastCall;
   await act(async () => onHeading(reading));
   expect(result.current).toBe(expected);
+});
+
+test('the compass starts only once it is enabled', async () => {
+  const { rerender } = await renderWatch((isEnabled = false) => useHeading(isEnabled));
+  expect(Location.watchHeadingAsync).not.toHaveBeenCalled();
+  await act(async () => rerender(true));
+  expect(Location.watchHeadingAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the heading is discarded in the background', async () => {
+  const { result } = await renderWatch(() => useHeading(true));
+  const [onHeading] = Location.watchHeadingAsync.mock.lastCall;
+  await act(async () => onHeading({ trueHeading: 90, accuracy: 3 }));
+  await changeAppState('background');
+  expect(result.current).toBeNull();
 });
