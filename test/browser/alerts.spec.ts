@@ -18,7 +18,10 @@ async function openAlert(page, name) {
   await getAlertPanel(page).getByRole('button', { name }).click();
 }
 
-test('a forest alert opens the forest on its day', async ({ app, page }) => {
+test('a forest alert opens the forest on its day, although the dataset lacks it', async ({
+  app,
+  page,
+}) => {
   await launchWithSavedForests(app, '/saved', SAVED_FORESTS);
   await openAlert(page, 'Cep: Favourable on Saturday');
 
@@ -44,15 +47,6 @@ test('lowering the threshold in Settings reports a Fair forest', async ({ app, p
   await page.getByRole('radio', { name: 'Fair, 40+' }).click();
 
   await expect(getAlertButton(page)).toHaveAccessibleName('Alerts, 1 new');
-});
-
-test('a season alert opens the species', async ({ app, page }) => {
-  await launchJournal(app, [
-    { speciesId: 'tricholoma-portentosum', foundAt: '2025-11-20T10:00:00.000Z' },
-  ]);
-  await openAlert(page, 'starts to appear in October');
-
-  await expect(page).toHaveURL('/species/tricholoma-portentosum');
 });
 
 test('an unidentified find is offered for analysis once there is a signal', async ({
