@@ -4,7 +4,7 @@ import { createSavedForest, FOREST_CENTER } from '@/test/support/savedForestFact
 
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/journalSteps';
-import { createAccountRows, getCarCard, launchWithSavedForests } from './support/savedSteps';
+import { getCarCard, launchWithSavedForests } from './support/savedSteps';
 import { setLocation } from './support/searchSteps';
 
 function launchFieldView(app, savedForests = [createSavedForest()]) {

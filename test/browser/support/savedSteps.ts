@@ -1,6 +1,6 @@
 import { getAccountKey } from '@/stores/accountStorage';
 
-export const WEATHER_CELLS_CALL = '**/getWeatherCells';
+const WEATHER_CELLS_CALL = '**/getWeatherCells';
 
 /** Storage rows for `app.launch`. `dataByStore` is keyed by store name; no `user` means the guest. */
 export function createAccountRows(dataByStore, user?) {
