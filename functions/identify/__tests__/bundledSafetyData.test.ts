@@ -43,7 +43,8 @@ const poisonousNames = [
 ];
 const otherNames = bundledCatalog.species
   .filter((species) => !isDangerous(species))
-  .flatMap(listNames);
+  .flatMap(listNames)
+  .filter((name) => !poisonousNames.includes(name));
 
 function createCandidateArbitrary(latinName) {
   const confidence = fc.nat(100).map((percentage) => percentage / 100);
@@ -68,7 +69,7 @@ test('every poisonous name raises the red warning', () => {
   expect(poisonousNames.filter((name) => !applyToName(name).danger)).toEqual([]);
 });
 
-test('no name of a species without a recorded hazard raises the red warning', () => {
+test('no other name in the encyclopedia raises the red warning', () => {
   expect(otherNames.filter((name) => applyToName(name).danger)).toEqual([]);
 });
 
