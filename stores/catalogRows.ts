@@ -3,6 +3,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { Species, SpeciesCatalog } from '@/domain/species/types';
 
 const MANIFEST_KEY = 'catalog/manifest';
+const REJECTION_KEY = 'catalog/rejection';
 const CHUNK_KEY_PREFIX = 'catalog/chunks/';
 /** Increment when the shape of Species changes, so that an app update discards the old rows. */
 const FORMAT_VERSION = 1;
@@ -18,6 +19,13 @@ interface Manifest {
   formatVersion: number;
   version: number;
   chunkKeys: string[];
+}
+
+interface Rejection {
+  /** The published version that failed validation. */
+  version: number;
+  /** Identifies the release that rejected it; a later release may accept it. */
+  bundledVersion: number;
 }
 
 /** Resolves to null unless a complete catalogue newer than `currentVersion` is stored. */
@@ -49,6 +57,20 @@ export async function saveCatalog(storage: RowStorage, catalog: SpeciesCatalog):
   } finally {
     await removeUnreferencedChunks(storage);
   }
+}
+
+/** Resolves to 0 when the release that bundles `bundledVersion` has rejected no catalogue. */
+export async function loadRejectedVersion(
+  storage: RowStorage,
+  bundledVersion: number,
+): Promise<number> {
+  const rejection = await readRow<Rejection>(storage, REJECTION_KEY);
+  return rejection?.bundledVersion === bundledVersion ? rejection.version : 0;
+}
+
+export function saveRejection(storage: RowStorage, rejection: Rejection): Promise<void> {
+  const row = { formatVersion: FORMAT_VERSION, ...rejection };
+  return storage.setItem(REJECTION_KEY, JSON.stringify(row));
 }
 
 async function readRow<T>(storage: RowStorage, key: string): Promise<T | null> {

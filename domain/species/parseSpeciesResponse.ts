@@ -1,5 +1,7 @@
 import { array, number, object, string } from 'yup';
 
+import { yieldToEventLoop } from '@/domain/time/eventLoop';
+
 import { drawingTraitsSchema } from './drawingTraits';
 import {
   createMapSchema,
@@ -37,6 +39,17 @@ const responseSchema = object({
   species: array().min(1),
 }).required();
 
+/** The catalogue arrived complete but is invalid, so downloading `version` again cannot help. */
+export class InvalidCatalogError extends Error {
+  constructor(
+    readonly version: number,
+    reason: string,
+  ) {
+    super(`Catalogue version=${version} is invalid: ${reason}`);
+    this.name = 'InvalidCatalogError';
+  }
+}
+
 /**
  * Resolves to the catalogue in a getSpecies response, or to null when it is not newer than
  * `currentVersion`. Rejects when it is invalid or truncated.
@@ -54,11 +67,19 @@ export async function parseSpeciesResponse(
       `Received ${entries.length} species, but speciesCount=${envelope.speciesCount}`,
     );
   }
+  try {
+    return { version: envelope.version, species: await validateSpeciesList(entries) };
+  } catch (error) {
+    throw new InvalidCatalogError(envelope.version, (error as Error).message);
+  }
+}
+
+async function validateSpeciesList(entries: unknown[]): Promise<Species[]> {
   const species = await validateInBatches(entries);
   const ids = new Set(species.map(({ id }) => id));
   if (ids.size !== species.length) throw new Error('The catalogue contains duplicate species ids');
   for (const entry of species) assertConsistentSpecies(entry, ids);
-  return { version: envelope.version, species };
+  return species;
 }
 
 /** Yields to the event loop between batches, so that validation does not block touch input. */
@@ -67,7 +88,7 @@ async function validateInBatches(entries: unknown[]): Promise<Species[]> {
   const species: Species[] = [];
   for (const entry of entries) {
     species.push(speciesSchema.validateSync(entry, { strict: true }));
-    if (species.length % batchSize === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (species.length % batchSize === 0) await yieldToEventLoop();
   }
   return species;
 }
