@@ -11,18 +11,14 @@ export interface CountryHelplines {
   poisonCenters: (Helpline & { name: string; hours?: string })[];
 }
 
-/** An ISO 3166-1 code, or EU for the member states that have no entry of their own. */
+/** An ISO 3166-1 code, or `other` for every country without an entry of its own. */
 export type HelplineCountry = keyof typeof helplinesByCountry;
 
 export const HELPLINES: Record<HelplineCountry, CountryHelplines> = helplinesByCountry;
 export const HELPLINE_COUNTRIES = Object.keys(HELPLINES) as HelplineCountry[];
 
-const OTHER_EU_COUNTRIES = 'BG CY CZ DK EE GR HR HU LT LV MT NL PL RO SI SK'.split(' ');
-
-/** Returns null for a region without checked numbers; another country's number could fail there. */
-export function findHelplineCountry(regionCode: string | null): HelplineCountry | null {
-  if (regionCode !== null && OTHER_EU_COUNTRIES.includes(regionCode)) return 'EU';
-  return HELPLINE_COUNTRIES.find((country) => country === regionCode) ?? null;
+export function findHelplineCountry(regionCode: string | null): HelplineCountry {
+  return HELPLINE_COUNTRIES.find((country) => country === regionCode) ?? 'other';
 }
 
 export function buildPhoneUrl(number: string): string {

@@ -16,22 +16,22 @@ export function HelplinesCard() {
   const { t, i18n } = useTranslation('poisoning');
   const [country, setCountry] = useState(() => findHelplineCountry(getDeviceCountryCode()));
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const countryOptions = HELPLINE_COUNTRIES.map((value) => ({
-    value,
-    label: t(`countries.${value}`),
-  })).sort((first, second) => first.label.localeCompare(second.label, i18n.language));
+  const countryOptions = HELPLINE_COUNTRIES.filter((value) => value !== 'other')
+    .map((value) => ({
+      value,
+      label: t(`countries.${value}`),
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label, i18n.language));
 
-  function selectCountry(selectedCountry: HelplineCountry | null) {
+  function selectCountry(selectedCountry: HelplineCountry) {
     setCountry(selectedCountry);
     setSheetOpen(false);
   }
 
   return (
     <Card>
-      <AppText variant="section">
-        {country ? t(`countries.${country}`) : t('unknownCountryTitle')}
-      </AppText>
-      {country ? <CallButtons country={country} /> : <AppText>{t('unknownCountry')}</AppText>}
+      <AppText variant="section">{t(`countries.${country}`)}</AppText>
+      <CallButtons key={country} country={country} />
       <Button
         variant="secondary"
         icon="globe-outline"
@@ -41,7 +41,7 @@ export function HelplinesCard() {
       <Sheet visible={isSheetOpen} title={t('countryQuestion')} onClose={() => setSheetOpen(false)}>
         <ChipGroup
           label={t('countryQuestion')}
-          options={countryOptions}
+          options={[...countryOptions, { value: 'other', label: t('countries.other') }]}
           value={country}
           onChange={selectCountry}
         />
