@@ -7,6 +7,7 @@ import type { Species } from '@/domain/species/types';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useTheme } from '@/hooks/useTheme';
 
+import { LatinName } from './LatinName';
 import { SpeciesPicture } from './SpeciesPicture';
 import { SpeciesTags } from './SpeciesTags';
 
@@ -26,9 +27,7 @@ export function ComparedSpecies({ species }: { species: Species }) {
         >
           {getText(species).commonName}
         </AppText>
-        <AppText variant="caption" italic>
-          {species.latinName}
-        </AppText>
+        <LatinName species={species} variant="caption" />
       </Column>
       <SpeciesTags species={species} />
     </Touchable>

@@ -7,6 +7,7 @@ import type { Species } from '@/domain/species/types';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useTheme } from '@/hooks/useTheme';
 
+import { LatinName } from './LatinName';
 import { SpeciesPicture } from './SpeciesPicture';
 import { SpeciesTags } from './SpeciesTags';
 
@@ -17,12 +18,21 @@ interface SpeciesCardProps {
   species: Species;
   onPress: () => void;
   caption?: string;
+  /** For a screen without NeverEatNotice, which an edibility tag requires. */
+  hideTags?: boolean;
   /** Makes the card a radio button. */
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SpeciesCard({ species, onPress, caption, selected, style }: SpeciesCardProps) {
+export function SpeciesCard({
+  species,
+  onPress,
+  caption,
+  hideTags,
+  selected,
+  style,
+}: SpeciesCardProps) {
   const { colors, cardShadow } = useTheme();
   const getText = useSpeciesText();
   const boxShadow = selected ? `0 0 0 3px ${colors.primary}` : cardShadow;
@@ -42,13 +52,11 @@ export function SpeciesCard({ species, onPress, caption, selected, style }: Spec
               {getText(species).commonName}
             </AppText>
           </Row>
-          <AppText variant="caption" italic color={colors.onImage} numberOfLines={1}>
-            {species.latinName}
-          </AppText>
+          <LatinName species={species} variant="caption" color={colors.onImage} numberOfLines={1} />
         </LinearGradient>
       </SpeciesPicture>
       <Column gap="xs" style={styles.footer}>
-        <SpeciesTags species={species} />
+        {!hideTags && <SpeciesTags species={species} />}
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </Column>
     </Touchable>

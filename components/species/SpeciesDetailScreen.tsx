@@ -6,6 +6,7 @@ import { DANGEROUS_EDIBILITIES } from '@/domain/species/edibility';
 import { useCatalog } from '@/hooks/species/useCatalog';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
+import { LatinName } from './LatinName';
 import { LookAlikeList } from './LookAlikeList';
 import { NeverEatNotice } from './NeverEatNotice';
 import { ProvenanceNote } from './ProvenanceNote';
@@ -46,7 +47,7 @@ export function SpeciesDetailScreen() {
       <Column gap="xs">
         <AppText variant="title">{getText(species).commonName}</AppText>
         <Row wrap>
-          <AppText italic>{species.latinName}</AppText>
+          <LatinName species={species} />
           <SpeciesTags species={species} />
         </Row>
       </Column>

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SpeciesDrawing } from '@/components/drawing/SpeciesDrawing';
 import { AccentRow, AppText, Column, Icon, Row } from '@/components/ui';
-import { radii } from '@/constants/theme';
 import { isDangerous } from '@/domain/species/edibility';
 import type { Species } from '@/domain/species/types';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useTheme } from '@/hooks/useTheme';
 
+import { LatinName } from './LatinName';
 import { SpeciesTags } from './SpeciesTags';
+import { SpeciesThumbnail } from './SpeciesThumbnail';
 
 const THUMBNAIL_SIZE = 72;
 
@@ -22,7 +22,6 @@ interface SpeciesRowProps {
   selected?: boolean;
 }
 
-/** The thumbnail is always the drawing, because it has no room for a photo's credit. */
 export function SpeciesRow({ species, onPress, caption, note, selected }: SpeciesRowProps) {
   const { colors } = useTheme();
   const getText = useSpeciesText();
@@ -36,19 +35,11 @@ export function SpeciesRow({ species, onPress, caption, note, selected }: Specie
     >
       <Column fill gap="sm">
         <Row gap="md">
-          <View aria-hidden style={styles.thumbnail}>
-            <SpeciesDrawing
-              traits={species.drawing}
-              width={THUMBNAIL_SIZE}
-              height={THUMBNAIL_SIZE}
-            />
-          </View>
+          <SpeciesThumbnail species={species} size={THUMBNAIL_SIZE} />
           <Column fill gap="xs">
             <View>
               <AppText variant="heading">{getText(species).commonName}</AppText>
-              <AppText variant="caption" italic>
-                {species.latinName}
-              </AppText>
+              <LatinName species={species} variant="caption" />
             </View>
             <SpeciesTags species={species} />
             {caption ? <AppText variant="caption">{caption}</AppText> : null}
@@ -63,7 +54,3 @@ export function SpeciesRow({ species, onPress, caption, note, selected }: Specie
     </AccentRow>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { borderRadius: radii.button, overflow: 'hidden' },
-});

@@ -24,6 +24,12 @@ test('no toxic or deadly species is searchable', () => {
   expect(findIds((species) => isDangerous(species) && species.supportedForSearch)).toEqual([]);
 });
 
+test('no dangerous species is tagged poisonousRaw, which implies that cooking helps', () => {
+  expect(
+    findIds((species) => isDangerous(species) && species.cautions.includes('poisonousRaw')),
+  ).toEqual([]);
+});
+
 test('every look-alike pair states its difference from both sides, in both languages', () => {
   const isIncomplete = ({ id, lookAlikeIds }) =>
     lookAlikeIds.some((lookAlikeId) => {
@@ -57,6 +63,7 @@ test.each(['fr', 'es', 'it', 'pl'])('most species have a common name in %s', (la
 
 test.each([
   'amanita-bisporigera',
+  'amanita-magnivelaris',
   'amanita-ocreata',
   'amanita-phalloides',
   'amanita-verna',
@@ -67,6 +74,7 @@ test.each([
   'gyromitra-esculenta',
   'inosperma-erubescens',
   'lepiota-brunneoincarnata',
+  'lepiota-helveola',
   'lepiota-subincarnata',
   'paxillus-involutus',
   'pholiotina-rugosa',
@@ -99,26 +107,43 @@ test.each([
   ['agaricus-campestris', 'amanita-virosa'],
   ['amanita-caesarea', 'amanita-muscaria'],
   ['amanita-rubescens', 'amanita-pantherina'],
+  ['amanita-rubescens', 'amanita-regalis'],
+  ['armillaria-mellea', 'cortinarius-rubellus'],
   ['armillaria-mellea', 'galerina-marginata'],
+  ['armillaria-mellea', 'pholiota-squarrosa'],
+  ['boletus-edulis', 'caloboletus-calopus'],
   ['calocybe-gambosa', 'inosperma-erubescens'],
   ['cantharellus-cibarius', 'cortinarius-rubellus'],
   ['cantharellus-cibarius', 'omphalotus-olearius'],
+  ['clitopilus-prunulus', 'clitocybe-phyllophila'],
   ['clitopilus-prunulus', 'clitocybe-rivulosa'],
   ['craterellus-tubaeformis', 'cortinarius-rubellus'],
   ['flammulina-velutipes', 'galerina-marginata'],
   ['kuehneromyces-mutabilis', 'galerina-marginata'],
+  ['lactarius-deliciosus', 'lactarius-helvus'],
   ['lactarius-deliciosus', 'lactarius-torminosus'],
   ['lycoperdon-perlatum', 'amanita-phalloides'],
   ['lycoperdon-perlatum', 'scleroderma-citrinum'],
+  ['macrolepiota-procera', 'amanita-virosa'],
   ['macrolepiota-procera', 'chlorophyllum-molybdites'],
+  ['macrolepiota-procera', 'echinoderma-asperum'],
   ['macrolepiota-procera', 'lepiota-brunneoincarnata'],
   ['marasmius-oreades', 'clitocybe-rivulosa'],
   ['morchella-esculenta', 'gyromitra-esculenta'],
   ['pleurotus-ostreatus', 'pleurocybella-porrigens'],
   ['russula-virescens', 'amanita-phalloides'],
   ['tricholoma-murrillianum', 'amanita-smithiana'],
+  ['tricholoma-portentosum', 'tricholoma-virgatum'],
   ['tricholoma-terreum', 'tricholoma-pardinum'],
   ['volvariella-volvacea', 'amanita-phalloides'],
 ])('%s lists its known dangerous look-alike %s', (id, expectedLookAlikeId) => {
   expect(speciesById.get(id).lookAlikeIds).toContain(expectedLookAlikeId);
+});
+
+// Otherwise the "In season" filter would show the winter species and hide its deadly look-alike.
+test('the funeral bell is in season whenever the velvet shank is', () => {
+  const { seasonMonths } = speciesById.get('flammulina-velutipes');
+  expect(speciesById.get('galerina-marginata').seasonMonths).toEqual(
+    expect.arrayContaining(seasonMonths),
+  );
 });

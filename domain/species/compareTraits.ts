@@ -21,11 +21,17 @@ export interface TraitComparison {
   secondValue: TraitValue;
 }
 
-export function findDifferingTraits(first: Species, second: Species): TraitComparison[] {
+function isComparable(trait: Trait, { drawing }: Species): boolean {
   // Outside the boletes the stem pattern varies: a death cap's bands can be absent.
-  const areBoletes = first.drawing.form === 'bolete' && second.drawing.form === 'bolete';
+  if (trait === 'stemSurface') return drawing.form === 'bolete';
+  // A ring zone wears away, and the veil of a ringless webcap can leave a similar mark.
+  if (trait === 'ring') return drawing.ring !== 'zone';
+  return true;
+}
+
+export function findDifferingTraits(first: Species, second: Species): TraitComparison[] {
   return (Object.keys(TRAIT_READERS) as Trait[])
-    .filter((trait) => trait !== 'stemSurface' || areBoletes)
+    .filter((trait) => isComparable(trait, first) && isComparable(trait, second))
     .map<TraitComparison>((trait) => ({
       trait,
       firstValue: TRAIT_READERS[trait](first),

@@ -15,10 +15,10 @@ export const proseSchema = string()
 
 export const httpUrlSchema = string().matches(/^https?:\/\/\S+$/, '${path} must be an http(s) URL');
 
-/** Schema of an object with arbitrary keys, of which `requiredKeys` must be present. */
-export function createMapSchema<T>(valueSchema: ISchema<T>, requiredKeys: string[] = []) {
+/** Schema of an object with arbitrary keys. */
+export function createMapSchema<T>(valueSchema: ISchema<T>) {
   return lazy((value: object | undefined) => {
-    const keys = [...requiredKeys, ...Object.keys(value ?? {})];
+    const keys = Object.keys(value ?? {});
     return object(Object.fromEntries(keys.map((key) => [key, valueSchema]))).required();
   }) as ISchema<Record<string, T>>;
 }
@@ -45,7 +45,7 @@ export const speciesRecordSchema = object({
   synonyms: createSetSchema(proseSchema),
   edibility: createEnumSchema(EDIBILITIES),
   cautions: createSetSchema(createEnumSchema(CAUTIONS)),
-  commonNames: createMapSchema(createSetSchema(proseSchema).min(1), ['en', 'de']),
+  commonNames: createMapSchema(createSetSchema(proseSchema).min(1)),
   regions: createSetSchema(createEnumSchema(REGIONS)).min(1),
   hostTrees: createSetSchema(createEnumSchema(HOST_TREES)),
   underside: createEnumSchema(UNDERSIDES),

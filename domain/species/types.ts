@@ -69,6 +69,7 @@ export const FEATURES = ['cap', 'gills', 'stem', 'flesh', 'sporePrint'] as const
 export type Feature = (typeof FEATURES)[number];
 
 export interface SpeciesText {
+  /** The Latin name when the language has no established common name. */
   commonName: string;
   description: string;
   features: Record<Feature, string>;

@@ -1,9 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import * as fc from 'fast-check';
-import { parse } from 'yaml';
 
+import { bundledCatalog } from '@/content/catalog';
 import {
   CAP_SHAPES,
   CAP_SURFACES,
@@ -20,17 +17,10 @@ import {
 
 import { buildScene } from '../buildScene';
 
-const SPECIES_DIRECTORY = path.join(__dirname, '../../../content/species');
+const SPECIES_IDS = bundledCatalog.species.map(({ id }) => id);
 
-function listSpeciesIds() {
-  return readdirSync(SPECIES_DIRECTORY, { withFileTypes: true })
-    .filter((entry) => entry.isDirectory())
-    .map((entry) => entry.name);
-}
-
-function readTraits(speciesId: string) {
-  const source = readFileSync(path.join(SPECIES_DIRECTORY, speciesId, 'drawing.yaml'), 'utf8');
-  return drawingTraitsSchema.validateSync(parse(source), { strict: true });
+function getTraits(speciesId) {
+  return bundledCatalog.species.find(({ id }) => id === speciesId).drawing;
 }
 
 const POINT = String.raw`-?\d+(\.\d)? -?\d+(\.\d)?`;
@@ -52,8 +42,8 @@ function findInvalidShapes(traits) {
 }
 
 describe('buildScene', () => {
-  test.each(listSpeciesIds())('produces valid path data for %s', (speciesId) => {
-    expect(findInvalidShapes(readTraits(speciesId))).toEqual([]);
+  test.each(SPECIES_IDS)('produces valid path data for %s', (speciesId) => {
+    expect(findInvalidShapes(getTraits(speciesId))).toEqual([]);
   });
 
   // A published catalogue can hold new combinations, and the native path parser rejects NaN.
@@ -71,7 +61,7 @@ describe('buildScene', () => {
       volva: fc.constantFrom(...VOLVAS),
       clustered: fc.boolean(),
       substrate: fc.constantFrom(...SUBSTRATES),
-      colors: fc.constant(readTraits('boletus-edulis').colors),
+      colors: fc.constant(getTraits('boletus-edulis').colors),
     });
     fc.assert(
       fc.property(traitsArbitrary, (traits) => {
@@ -82,27 +72,25 @@ describe('buildScene', () => {
   });
 
   test('uses at most 40 paths for any species', () => {
-    const pathCounts = listSpeciesIds().map(
-      (speciesId) => listShapes(readTraits(speciesId)).length,
-    );
+    const pathCounts = SPECIES_IDS.map((speciesId) => listShapes(getTraits(speciesId)).length);
     expect(Math.max(...pathCounts)).toBeLessThanOrEqual(40);
   });
 
   test('is deterministic', () => {
-    expect(buildScene(readTraits('amanita-muscaria'))).toEqual(
-      buildScene(readTraits('amanita-muscaria')),
+    expect(buildScene(getTraits('amanita-muscaria'))).toEqual(
+      buildScene(getTraits('amanita-muscaria')),
     );
   });
 
   test.each(['ring', 'volva'])('adds shapes for the %s of a death cap', (trait) => {
-    const traits = readTraits('amanita-phalloides');
+    const traits = getTraits('amanita-phalloides');
     const shapeCountWithoutTrait = listShapes({ ...traits, [trait]: 'none' }).length;
     expect(listShapes(traits).length).toBeGreaterThan(shapeCountWithoutTrait);
   });
 });
 
 describe('drawingTraitsSchema', () => {
-  const traits = readTraits('boletus-edulis');
+  const traits = getTraits('boletus-edulis');
 
   test.each([
     ['form', { ...traits, form: 'umbrella' }],

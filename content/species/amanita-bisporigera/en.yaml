@@ -1,4 +1,4 @@
-description: The commonest deadly white amanita of eastern North America. It is slender and spotless, and often appears on lawns that have oaks nearby.
+description: The commonest deadly white amanita of eastern North America. It is slender and spotless, and often appears on lawns that have oaks nearby. Several near-identical relatives, such as Amanita virosiformis, are just as deadly.
 features:
   cap: 3–10 cm, white or faintly tan at the centre, smooth; egg-shaped, then flat, with an ungrooved margin.
   gills: White even when old, crowded, free or barely attached.

@@ -4,7 +4,6 @@ edibility: deadly
 cautions: []
 commonNames:
   en: [Eastern destroying angel, North American destroying angel, Death angel]
-  de: [Zweisporiger Knollenblätterpilz]
   fr: [Amanite bisporigène]
 regions: [easternNorthAmerica]
 hostTrees: [oak, beech, pine, hemlock]

@@ -8,5 +8,5 @@ features:
 habitat: Auf saurem, oft moorigem Boden, besonders bei Birken und Kiefern.
 toxicity:
   effect: 'Roh oder ungenügend gegart giftig: Hitzeempfindliche Hämolysine reizen Magen und Darm und können rote Blutkörperchen schädigen.'
-  onset: Übelkeit und Erbrechen meist binnen 4 Stunden. Ein späterer Beginn kann auf einen tödlichen Knollenblätterpilz hinweisen.
+  onset: Übelkeit und Erbrechen meist binnen 4 Stunden. Ein späterer Beginn kann auf einen tödlichen Knollenblätterpilz hinweisen. Ein früher Beginn schließt das nicht aus; ruf deshalb immer den Giftnotruf an.
 lookAlikes: {}

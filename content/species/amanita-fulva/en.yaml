@@ -8,5 +8,5 @@ features:
 habitat: On acid, often peaty soil, especially with birch and pine.
 toxicity:
   effect: 'Poisonous raw or undercooked: heat-sensitive haemolysins irritate the gut and can damage red blood cells.'
-  onset: Nausea and vomiting usually within 4 hours. A later start may mean a deadly amanita.
+  onset: Nausea and vomiting usually within 4 hours. A later start may mean a deadly amanita. An early start does not rule that out, so always call a poison centre.
 lookAlikes: {}

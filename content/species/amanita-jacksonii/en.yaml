@@ -1,4 +1,4 @@
-description: A slender, brilliant red-orange amanita with yellow gills, rising from a white bag. It is the counterpart of Caesar's mushroom in eastern North America.
+description: A slender, brilliant red-orange amanita with yellow gills, rising from a white bag. It is the counterpart of Caesar's mushroom in eastern North America. Yellow gills are not proof, since Amanita parcivolvata, a bagless relative of the fly agaric, has them too.
 features:
   cap: 8–15 cm, scarlet, fading to orange and yellow from the deeply grooved margin; bare, with a central bump.
   gills: Yellow to orange-yellow, crowded, free or nearly so.

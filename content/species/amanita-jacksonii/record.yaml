@@ -4,7 +4,6 @@ edibility: edible
 cautions: []
 commonNames:
   en: [Jackson's slender Caesar, American Caesar's mushroom]
-  de: [Amerikanischer Kaiserling]
   fr: [Amanite de Jackson]
 regions: [easternNorthAmerica]
 hostTrees: [oak, pine, hemlock]

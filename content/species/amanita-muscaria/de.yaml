@@ -11,5 +11,5 @@ toxicity:
   onset: Meist nach 30 Minuten bis 3 Stunden; die Wirkung kann einen Tag anhalten.
 lookAlikes:
   amanita-caesarea: Der Fliegenpilz hat weiße Lamellen, einen weißen Stiel und eine warzige Knolle, auch wenn Regen den Hut kahl gewaschen hat. Der Kaiserling hat gelbe Lamellen und einen gelben Stiel in einer großen weißen Scheide.
-  amanita-jacksonii: Der Fliegenpilz hat weiße Lamellen und Warzengürtel an der Knolle. Der Amerikanische Kaiserling hat gelbe Lamellen, einen orange genatterten gelben Stiel und eine weiße Scheide.
+  amanita-jacksonii: Der Fliegenpilz hat weiße Lamellen und Warzengürtel an der Knolle. Amanita jacksonii hat gelbe Lamellen, einen orange genatterten gelben Stiel und eine weiße Scheide.
   amanita-rubescens: Ein ausgeblasster Fliegenpilz ist unter der Huthaut gelborange und rötet nie. Der Perlpilz hat einen fleischbraunen Hut, einen gerieften Ring und an Verletzungen weinrötliches Fleisch.

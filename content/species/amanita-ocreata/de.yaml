@@ -10,6 +10,6 @@ toxicity:
   effect: Hitzebeständige Amatoxine verursachen Leber- und Nierenversagen, das trotz Intensivbehandlung tödlich enden kann.
   onset: Brechdurchfall meist nach 6–24 Stunden; er lässt nach, während der Leberschaden fortschreitet. Wähle den Notruf, ohne auf Symptome zu warten.
 lookAlikes:
-  agaricus-arvensis: Der Westamerikanische Knollenblätterpilz hat weiße Sporen, einen dünnen Ring und eine verborgene Scheide. Der Schafchampignon hat dunkelbraune Sporen, einen dicken Zahnradring, Anisgeruch und keine Scheide.
-  agaricus-bisporus: Der Westamerikanische Knollenblätterpilz behält weiße Lamellen und steckt in einer Scheide. Der Zuchtchampignon hat erst rosa, dann dunkelbraune Lamellen und keine Scheide.
-  calvatia-gigantea: Im Längsschnitt zeigt das Ei des Westamerikanischen Knollenblätterpilzes den Umriss von Hut, Lamellen und Stiel. Ein junger Riesenbovist ist innen strukturlos.
+  agaricus-arvensis: Amanita ocreata hat weiße Sporen, einen dünnen Ring und eine verborgene Scheide. Der Schafchampignon hat dunkelbraune Sporen, einen dicken Zahnradring, Anisgeruch und keine Scheide.
+  agaricus-bisporus: Amanita ocreata behält weiße Lamellen und steckt in einer Scheide. Der Zuchtchampignon hat erst rosa, dann dunkelbraune Lamellen und keine Scheide.
+  calvatia-gigantea: Im Längsschnitt zeigt das Ei von Amanita ocreata den Umriss von Hut, Lamellen und Stiel. Ein junger Riesenbovist ist innen strukturlos.

@@ -4,7 +4,6 @@ edibility: deadly
 cautions: []
 commonNames:
   en: [Western destroying angel, Western North American destroying angel]
-  de: [Westamerikanischer Knollenblätterpilz]
 regions: [westernNorthAmerica]
 hostTrees: [oak, hazel]
 underside: gills

@@ -21,7 +21,7 @@ regions:
   ]
 hostTrees: [oak, beech, chestnut, hornbeam, hazel, birch, pine]
 underside: gills
-seasonMonths: [7, 8, 9, 10, 11, 12]
+seasonMonths: [1, 2, 6, 7, 8, 9, 10, 11, 12]
 forestTypes: [deciduous, mixed, coniferous]
 supportedForSearch: false
 rainWindowDays: 21

@@ -10,5 +10,5 @@ toxicity:
   effect: A kidney poison, probably allenic norleucine, causes acute kidney failure that can need dialysis and be life-threatening. The liver and heart can also be harmed.
   onset: Vomiting and diarrhoea after 2–24 hours, kidney failure after 1–4 days. Call emergency services without waiting for symptoms.
 lookAlikes:
-  agaricus-arvensis: The russet-sheathed amanita has white spores, gills that stay pale and a russet bag in the soil. The horse mushroom has dark brown spores, an aniseed smell and no bag.
-  amanita-verna: The russet-sheathed amanita has a woolly stem and an ochre bag and fruits in autumn. The fool's mushroom has a smooth stem and a white bag and fruits in spring. Both are life-threatening.
+  agaricus-arvensis: Amanita proxima has white spores, gills that stay pale and a russet bag in the soil. The horse mushroom has dark brown spores, an aniseed smell and no bag.
+  amanita-verna: Amanita proxima has a woolly stem and an ochre bag and fruits in autumn. The fool's mushroom has a smooth stem and a white bag and fruits in spring. Both are life-threatening.

@@ -3,7 +3,6 @@ synonyms: [Amanita ovoidea var. proxima]
 edibility: deadly
 cautions: []
 commonNames:
-  en: [Russet-sheathed amanita]
   de: [Ockerscheidiger Eierwulstling]
   fr: [Amanite à volve rousse, Amanite proche]
 regions: [southernEurope]

@@ -10,6 +10,6 @@ toxicity:
   effect: Ein Nierengift, vermutlich allenisches Norleucin, verursacht akutes Nierenversagen, das oft wochenlange Dialyse erfordert und unbehandelt tödlich sein kann.
   onset: Erbrechen und Bauchschmerzen nach 30 Minuten bis 12 Stunden, Nierenversagen nach 2–6 Tagen. Wähle den Notruf, ohne auf Symptome zu warten.
 lookAlikes:
-  tricholoma-murrillianum: Smiths Wulstling hat wattige Hüllreste und einen in Bodenhöhe verdickten, wurzelnden Stiel. Der Westamerikanische Matsutake hat anliegende bräunliche Fasern, einen sehr harten, gleichmäßig verjüngten Stiel und Zimtgeruch. Beide wachsen nebeneinander.
-  russula-brevipes: Smiths Wulstling hat einen flockigen, wurzelnden Stiel mit Ringresten. Der Kurzstielige Weißtäubling hat einen vertieften Hut und einen kurzen, kahlen Stiel, der wie Kreide bricht.
-  tricholoma-matsutake: Smiths Wulstling ist weiß und wattig, mit spindeliger, wurzelnder Basis. Der Matsutake hat anliegende braune Schuppen, einen harten, verjüngten Stiel und würzigen Geruch. Wer Matsutake aus Asien oder Europa kennt, ist im Westen Nordamerikas gefährdet.
+  tricholoma-murrillianum: Amanita smithiana hat wattige Hüllreste und einen in Bodenhöhe verdickten, wurzelnden Stiel. Tricholoma murrillianum hat anliegende bräunliche Fasern, einen sehr harten, gleichmäßig verjüngten Stiel und Zimtgeruch. Beide wachsen nebeneinander.
+  russula-brevipes: Amanita smithiana hat einen flockigen, wurzelnden Stiel mit Ringresten. Russula brevipes hat einen vertieften Hut und einen kurzen, kahlen Stiel, der wie Kreide bricht.
+  tricholoma-matsutake: Amanita smithiana ist weiß und wattig, mit spindeliger, wurzelnder Basis. Der Matsutake hat anliegende braune Schuppen, einen harten, verjüngten Stiel und würzigen Geruch. Wer Matsutake aus Asien oder Europa kennt, ist im Westen Nordamerikas gefährdet.

@@ -4,7 +4,6 @@ edibility: deadly
 cautions: []
 commonNames:
   en: [Smith's amanita]
-  de: [Smiths Wulstling]
 regions: [westernNorthAmerica]
 hostTrees: [douglasFir, hemlock, pine, fir]
 underside: gills

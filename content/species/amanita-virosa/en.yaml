@@ -16,3 +16,5 @@ lookAlikes:
   coprinus-comatus: A young destroying angel can be as white and oval as a shaggy inkcap, but its cap is smooth and it rises from a bag. The inkcap has upturned scales, no bag, and gills that turn pink, then black.
   hygrophorus-eburneus: The destroying angel has crowded, free gills, a fragile ring and a bag. The ivory woodwax has thick, widely spaced gills running down a slimy stem with neither ring nor bag.
   amanita-verna: The destroying angel has a conical cap and shaggy stem and fruits from summer on. The fool's mushroom has a flatter cap and smoother stem and comes in spring. Both are deadly.
+  macrolepiota-procera: The destroying angel has a smooth white cap, a white, shaggy stem with a fragile ring, and a bag. The parasol has brown cap scales, a brown snakeskin stem with a thick sliding ring, and no bag. Both have white gills and spores.
+  volvariella-volvacea: Both rise from a bag, and the destroying angel often loses its ring. It is white throughout, with white spores; the paddy straw mushroom has a grey-brown cap and pink spores. Closed buttons cannot be separated reliably.

@@ -10,9 +10,3 @@
   licenceUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Amanita_virosa_azpitik.jpg
   creditConfirmed: true
-- file: amanita-virosa-3.jpg
-  author: Cephas
-  licence: CC BY-SA 4.0
-  licenceUrl: https://creativecommons.org/licenses/by-sa/4.0/
-  sourceUrl: https://commons.wikimedia.org/wiki/File:Amanita_virosa_UL_06.jpg
-  creditConfirmed: true

@@ -8,7 +8,7 @@ features:
 habitat: An lebenden und toten Laubbäumen, Stümpfen und Wurzeln in Wäldern, Obstwiesen und Gärten.
 toxicity:
   effect: Verursacht roh oder ungenügend gegart starke Brechdurchfälle. Manche Menschen reagieren auch auf gegarte Pilze, zudem werden Beschwerden in Verbindung mit Alkohol berichtet.
-  onset: Meist innerhalb von 4 Stunden, manchmal später. Beschwerden nach 6 Stunden oder mehr können vom Gifthäubling stammen und sind ein Notfall.
+  onset: Meist innerhalb von 4 Stunden, manchmal später. Beschwerden nach 6 Stunden oder mehr können vom Gifthäubling stammen und sind ein Notfall. Ein früher Beginn schließt das nicht aus; ruf deshalb immer den Giftnotruf an.
 lookAlikes:
   galerina-marginata: Der Gifthäubling ist kleiner und hat einen kahlen Hut, einen flüchtigen Ring und rostbraune Sporen. Der Hallimasch hat feine Hutschüppchen, einen dicken wattigen Ring und weiße Sporen. Beide können am selben Stumpf wachsen.
   hypholoma-fasciculare: Der Grünblättrige Schwefelkopf hat einen glatten Hut, grünliche Lamellen, keinen echten Ring und purpurbraune Sporen. Der Hallimasch hat einen feinschuppigen Hut, weißliche Lamellen, einen dicken Ring und weiße Sporen.

@@ -8,7 +8,7 @@ features:
 habitat: On living and dead broadleaf trees, stumps and roots in woods, orchards and gardens.
 toxicity:
   effect: Causes strong vomiting and diarrhoea when raw or undercooked. Some people react even to cooked specimens, and reactions are also reported with alcohol.
-  onset: Usually within 4 hours, sometimes later. Symptoms after 6 hours or more may be funeral bell poisoning and are an emergency.
+  onset: Usually within 4 hours, sometimes later. Symptoms after 6 hours or more may be funeral bell poisoning and are an emergency. An early start does not rule that out, so always call a poison centre.
 lookAlikes:
   galerina-marginata: The funeral bell is smaller, with a bald cap, a flimsy ring and rust-brown spores. Honey fungus has tiny cap scales, a thick cottony ring and white spores. They can share a stump.
   hypholoma-fasciculare: The sulphur tuft has a smooth cap, greenish gills, no true ring and purple-brown spores. Honey fungus has a finely scaly cap, whitish gills, a thick ring and white spores.

@@ -9,6 +9,6 @@ habitat: Auf sauren Böden bei Fichte, Buche, Kiefer, Birke oder Eiche, oft an m
 lookAlikes:
   tylopilus-felleus: Der Steinpilz hat ein feines weißes Stielnetz und im Alter gelbe bis olivgrüne Poren. Der Gallenröhrling hat ein grobes dunkelbraunes Netz und rosa werdende Poren.
   rubroboletus-satanas: Der Satansröhrling hat einen kalkweißen Hut, orange bis rote Poren, einen rot überlaufenen Stiel und blauendes Fleisch. Der Steinpilz hat einen braunen Hut, kein Rot an Poren oder Stiel und weiß bleibendes Fleisch.
-  boletus-huronensis: Der Huron-Röhrling hat blassgelbes Fleisch, langsam blauende Poren und kaum ein Stielnetz. Der Steinpilz hat weißes, unveränderliches Fleisch und ein deutliches weißes Netz.
-  rubroboletus-pulcherrimus: Der Westamerikanische Purpurröhrling hat dunkelrote Poren, ein rotes Stielnetz und rasch blauendes Fleisch. Der Steinpilz hat weiße bis olivgrüne Poren, ein weißes Netz und unveränderliches Fleisch.
+  boletus-huronensis: Boletus huronensis hat blassgelbes Fleisch, langsam blauende Poren und kaum ein Stielnetz. Der Steinpilz hat weißes, unveränderliches Fleisch und ein deutliches weißes Netz.
+  rubroboletus-pulcherrimus: Rubroboletus pulcherrimus hat dunkelrote Poren, ein rotes Stielnetz und rasch blauendes Fleisch. Der Steinpilz hat weiße bis olivgrüne Poren, ein weißes Netz und unveränderliches Fleisch.
   imleria-badia: Der Maronenröhrling hat einen längs gemaserten Stiel ohne Netz, und seine Poren werden auf Druck blaugrün. Der Steinpilz hat ein weißes Netz und blaut nicht.

@@ -32,4 +32,4 @@ humidityMinPct: 80
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: 80 mm over 26 days at 10–16 °C separated dated German finds from other days better than a shorter, drier window; humidity is estimated.
+  note: The 26-day window and the optimum near 13 °C agree with Brejon Lamartinière and Hoffman 2025 (preprint, doi:10.64898/2025.12.12.693895, read in summaries only). 80 mm at 10–16 °C separated dated German finds from other days better than a shorter, drier window; humidity is estimated.

@@ -3,8 +3,7 @@ synonyms: []
 edibility: toxic
 cautions: []
 commonNames:
-  en: [False king bolete, Huron bolete]
-  de: [Huron-Röhrling]
+  en: [False king bolete]
 regions: [easternNorthAmerica]
 hostTrees: [hemlock]
 underside: pores

@@ -12,5 +12,5 @@ toxicity:
 lookAlikes:
   amanita-phalloides: Das Ei des Grünen Knollenblätterpilzes kann wie ein sehr kleiner Riesenbovist wirken, zeigt im Längsschnitt aber Hut, Lamellen und Stiel. Der Riesenbovist ist innen einheitlich und wird weit mehr als faustgroß.
   amanita-virosa: Das Ei des Kegelhütigen Knollenblätterpilzes ist höchstens hühnereigroß und enthält den weißen Umriss eines Pilzes. Der Riesenbovist zeigt in keiner Größe einen inneren Umriss.
-  amanita-bisporigera: Ein junger Zweisporiger Knollenblätterpilz zeigt im Längsschnitt die Anlage von Lamellen und Stiel. Ein junger Riesenbovist ist innen völlig strukturlos.
+  amanita-bisporigera: Eine junge Amanita bisporigera zeigt im Längsschnitt die Anlage von Lamellen und Stiel. Ein junger Riesenbovist ist innen völlig strukturlos.
   scleroderma-citrinum: Der Kartoffelbovist ist klein, hart, gelblich und schuppig und innen violettschwarz. Der Riesenbovist ist glatt, weiß und dünnhäutig und jung innen weiß.

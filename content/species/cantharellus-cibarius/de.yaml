@@ -12,4 +12,4 @@ lookAlikes:
   omphalotus-olearius: Der Ölbaumtrichterling hat dünne, gedrängte Lamellen und oranges Fleisch und wächst büschelig an Holz oder vergrabenen Wurzeln. Der Pfifferling hat stumpfe, gegabelte Leisten und weißliches Fleisch und wächst auf dem Boden.
   omphalotus-illudens: Der Leuchtende Ölbaumpilz bildet große Büschel an Stümpfen und Wurzeln und hat scharfe, ungegabelte Lamellen und oranges Fleisch. Der Pfifferling steht auf dem Boden und hat stumpfe, gegabelte Leisten und weißliches Fleisch.
   hygrophoropsis-aurantiaca: Der Falsche Pfifferling ist weich und biegsam, mit dünnen, gedrängten, kräftig orangen Lamellen und orange getöntem Fleisch. Der Pfifferling ist fest, mit dicken gelben Leisten, weißlichem Fleisch und Aprikosengeruch.
-  turbinellus-floccosus: Das Schuppige Schweinsohr ist ein tiefer, hohler Trichter, innen grob orange geschuppt und außen cremefarben gerunzelt. Der Pfifferling ist vollfleischig, oben glatt und gleichmäßig gelb.
+  turbinellus-floccosus: Turbinellus floccosus ist ein tiefer, hohler Trichter, innen grob orange geschuppt und außen cremefarben gerunzelt. Der Pfifferling ist vollfleischig, oben glatt und gleichmäßig gelb.

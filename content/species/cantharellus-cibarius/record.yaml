@@ -23,4 +23,4 @@ humidityMinPct: 82
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its slow summer growth, which needs a month of steadily moist soil. Adjusted by replay over German weather records.
+  note: Yield in Saskatchewan followed 50–100 mm of cumulative rain, but over 6–13 weeks, beyond the rain window (abstract at https://discovery.researcher.life/topic/cantharellus-cibarius/26245696?page=3). The values are estimated and adjusted by replay over German weather records.

@@ -4,7 +4,6 @@ edibility: edible
 cautions: []
 commonNames:
   en: [Cinnabar chanterelle, Red chanterelle]
-  de: [Zinnoberroter Pfifferling]
   fr: [Chanterelle cinabre]
 regions: [easternNorthAmerica]
 hostTrees: [oak, beech, aspen]

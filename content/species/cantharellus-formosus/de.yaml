@@ -7,7 +7,7 @@ features:
   flesh: Weißlich, fest und faserig; riecht schwach nach Aprikosen.
 habitat: Auf moosigem Boden unter Douglasie, Hemlocktanne und Sitkafichte, von Nordkalifornien bis British Columbia.
 lookAlikes:
-  omphalotus-olivascens: Der Olivfarbene Ölbaumtrichterling hat dünne Lamellen und oranges bis olivfarbenes Fleisch und bildet Büschel an Laubholz. Der Pazifische Goldpfifferling hat stumpfe Leisten und weißliches Fleisch und wächst auf dem Boden.
-  hygrophoropsis-aurantiaca: Der Falsche Pfifferling ist schmächtig, mit dünnen, gedrängten, leuchtend orangen Lamellen. Der Pazifische Goldpfifferling ist festfleischig, mit dicken, blassen, queraderigen Leisten.
-  turbinellus-floccosus: Das Schuppige Schweinsohr ist ein tiefer, hohler Trichter mit groben orangen Schuppen. Der Pazifische Goldpfifferling ist vollfleischig und hat einen fast glatten Hut.
-  cortinarius-rubellus: Der Spitzgebuckelte Raukopf hat einen spitzen orangebraunen Hut, rostbraune echte Lamellen und Schleierbänder am Stiel. Der Pazifische Goldpfifferling hat einen Trichterhut, helle herablaufende Leisten und keinen Schleier.
+  omphalotus-olivascens: Omphalotus olivascens hat dünne Lamellen und oranges bis olivfarbenes Fleisch und bildet Büschel an Laubholz. Cantharellus formosus hat stumpfe Leisten und weißliches Fleisch und wächst auf dem Boden.
+  hygrophoropsis-aurantiaca: Der Falsche Pfifferling ist schmächtig, mit dünnen, gedrängten, leuchtend orangen Lamellen. Cantharellus formosus ist festfleischig, mit dicken, blassen, queraderigen Leisten.
+  turbinellus-floccosus: Turbinellus floccosus ist ein tiefer, hohler Trichter mit groben orangen Schuppen. Cantharellus formosus ist vollfleischig und hat einen fast glatten Hut.
+  cortinarius-rubellus: Der Spitzgebuckelte Raukopf hat einen spitzen orangebraunen Hut, rostbraune echte Lamellen und Schleierbänder am Stiel. Cantharellus formosus hat einen Trichterhut, helle herablaufende Leisten und keinen Schleier.

@@ -4,7 +4,6 @@ edibility: edible
 cautions: []
 commonNames:
   en: [Pacific golden chanterelle]
-  de: [Pazifischer Goldpfifferling]
 regions: [westernNorthAmerica]
 hostTrees: [douglasFir, hemlock, spruce]
 underside: ridges

@@ -1,7 +1,7 @@
 latinName: Chlorophyllum rhacodes
 synonyms: [Macrolepiota rhacodes, Chlorophyllum rachodes, Macrolepiota rachodes, Lepiota rhacodes]
 edibility: toxic
-cautions: [poisonousRaw]
+cautions: []
 commonNames:
   en: [Shaggy parasol]
   de: [Safranschirmling, Gemeiner Safranschirmling, Safran-Riesenschirmling]

@@ -1,7 +1,7 @@
 latinName: Clitocybe nebularis
 synonyms: [Lepista nebularis, Agaricus nebularis]
 edibility: toxic
-cautions: [poisonousRaw]
+cautions: []
 commonNames:
   en: [Clouded funnel, Clouded agaric]
   de: [Nebelkappe, Nebelgrauer Trichterling]

@@ -6,7 +6,6 @@ commonNames:
   en: [Deadly webcap]
   de: [Spitzgebuckelter Raukopf, Spitzbuckliger Raukopf]
   fr: [Cortinaire très joli]
-  it: [Cortinario speciosissimo]
   pl: [Zasłonak rudawy, Zasłonak spiczasty]
 regions:
   [northernEurope, centralEurope, southernEurope, easternNorthAmerica, westernNorthAmerica, asia]

@@ -7,4 +7,4 @@ features:
   flesh: Thin, pliable and yellowish; smells strongly of mirabelle plums.
 habitat: In moss under pine and spruce on damp limestone soil, around springs and at the edge of fens.
 lookAlikes:
-  cortinarius-rubellus: The deadly webcap has a pointed cap, broad rusty gills and a solid, banded stem. The golden trumpet has a thin funnel cap, a nearly smooth underside and a hollow stem.
+  cortinarius-rubellus: The deadly webcap has a pointed cap, broad rusty gills and a solid, banded stem. The yellow foot has a thin funnel cap, a nearly smooth underside and a hollow stem.

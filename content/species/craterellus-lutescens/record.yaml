@@ -3,7 +3,7 @@ synonyms: [Cantharellus lutescens, Cantharellus aurora, Cantharellus xanthopus]
 edibility: edible
 cautions: []
 commonNames:
-  en: [Golden trumpet, Yellow-stemmed chanterelle]
+  en: [Yellow foot]
   de: [Gelbe Kraterelle, Goldstieliger Leistling, Starkriechender Pfifferling]
   fr: [Chanterelle jaunissante]
   es: [Trompeta amarilla, Angula de monte]

@@ -1,4 +1,4 @@
-description: Ein kleiner brauner Trichter auf hohlem gelbem Stiel, im Falllaub schwer zu sehen. Er bildet vom Frühherbst bis zum strengen Frost Trupps aus Hunderten.
+description: Ein kleiner brauner Trichter auf hohlem gelbem Stiel, im Falllaub schwer zu sehen. Er bildet vom Frühherbst bis zum strengen Frost Trupps aus Hunderten. Dazwischen wächst das giftverdächtige Gallertkäppchen (Leotia lubrica), das gummiartig ist und keine Leisten hat.
 features:
   cap: 2–6 cm, dünn, gelb- bis graubraun, mit welligem Rand und einem Loch in der Mitte, das in den Stiel übergeht.
   gills: Entfernt stehende, gegabelte Leisten, gelblich grau, am Stiel herablaufend.

@@ -20,7 +20,7 @@ regions:
   ]
 hostTrees: [spruce, pine, fir, beech, douglasFir]
 underside: gills
-seasonMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
+seasonMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 forestTypes: [coniferous, deciduous, mixed]
 supportedForSearch: false
 rainWindowDays: 18

@@ -6,7 +6,6 @@ commonNames:
   en: [Poison pie, Poisonpie, Fairy cakes]
   de: [Tonblasser Fälbling, Tongrauer Tränenfälbling]
   fr: [Hébélome croûte de pain, Hébélome échaudé]
-  es: [Hebeloma llorón]
   pl: [Włośnianka rosista]
 regions:
   [

@@ -6,7 +6,7 @@ stemShape: club
 stemWidth: thin
 stemLength: medium
 stemSurface: scaly
-ring: none
+ring: zone
 volva: none
 clustered: false
 substrate: leaves

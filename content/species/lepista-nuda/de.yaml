@@ -10,6 +10,6 @@ toxicity:
   effect: 'Roh oder ungenügend gegart giftig: Er reizt Magen und Darm und enthält Hämolysine, die rote Blutkörperchen schädigen. Manche Menschen reagieren auch auf gegarte Pilze.'
   onset: Übelkeit, Bauchkrämpfe und Durchfall meist binnen 4 Stunden.
 lookAlikes:
-  cortinarius-traganus: Der Violette Rötelritterling hat lila Fleisch, keinen Schleier und blassrosa Sporen. Der Lila Dickfuß hat gelbbraunes Fleisch, einen Haarschleier, rostbraune Sporen und riecht stechend.
+  cortinarius-traganus: Der Violette Rötelritterling hat lila Fleisch, keinen Schleier und blassrosa Sporen. Der Lila Dickfuß hat gelbbraunes Fleisch, einen Haarschleier, rostbraune Sporen und riecht stechend. Auch andere giftige Schleierlinge haben lila Fleisch; die Fleischfarbe allein schließt einen Schleierling nicht aus.
   mycena-pura: Der Violette Rötelritterling ist dickfleischig, vollstielig und riecht parfümiert. Der Rettichhelmling ist zierlich, hat einen hohlen Stiel, einen gerieften Hutrand und riecht nach Rettich.
   clitocybe-nebularis: Ein ausgeblasster Violetter Rötelritterling zeigt noch Lila in den ausgebuchteten Lamellen und sport rosalich. Die Nebelkappe ist grau, mit cremefarbenen, kurz herablaufenden Lamellen und cremefarbenen Sporen.

@@ -10,6 +10,6 @@ toxicity:
   effect: 'Poisonous raw or undercooked: it irritates the gut and contains haemolysins, which damage red blood cells. Some people react even when it is cooked.'
   onset: Nausea, cramps and diarrhoea usually within 4 hours.
 lookAlikes:
-  cortinarius-traganus: The wood blewit has lilac flesh, no veil and pale pinkish spores. The gassy webcap has yellow-brown flesh, a cobweb veil, rusty spores and a pungent smell.
+  cortinarius-traganus: The wood blewit has lilac flesh, no veil and pale pinkish spores. The gassy webcap has yellow-brown flesh, a cobweb veil, rusty spores and a pungent smell. Other poisonous webcaps have lilac flesh too, so flesh colour alone does not rule out a webcap.
   mycena-pura: The wood blewit is thick-fleshed, with a solid stem and a perfumed smell. The lilac bonnet is slight, with a hollow stem, a lined cap margin and a radish smell.
   clitocybe-nebularis: A faded wood blewit keeps traces of lilac in its notched gills and drops pinkish spores. The clouded funnel is grey, with cream gills running slightly down the stem and cream spores.

@@ -12,7 +12,7 @@ toxicity:
 lookAlikes:
   amanita-phalloides: Ein junger Grüner Knollenblätterpilz steckt in einem glatten weißen Ei; im Längsschnitt zeigt er den Umriss von Hut, Lamellen und Stiel. Der Flaschenstäubling ist außen feinstachelig und zeigt innen keinen solchen Umriss.
   amanita-virosa: Das Ei des Kegelhütigen Knollenblätterpilzes ist ganz weiß, zeigt im Längsschnitt aber zart Hut, Lamellen und Stiel. Der Flaschenstäubling hat eine stachelige Haut und ein einheitliches, schaumiges Inneres.
-  amanita-bisporigera: Ein junger Zweisporiger Knollenblätterpilz hat eine glatte Hülle und zeigt im Längsschnitt die Anlage von Hut und Lamellen. Der Flaschenstäubling hat kleine Stacheln und im Kopf keine Struktur.
+  amanita-bisporigera: Eine junge Amanita bisporigera hat eine glatte Hülle und zeigt im Längsschnitt die Anlage von Hut und Lamellen. Der Flaschenstäubling hat kleine Stacheln und im Kopf keine Struktur.
   amanita-muscaria: Ein junger Fliegenpilz ist ebenfalls weiß und warzig, zeigt im Schnitt aber eine gelborange Linie unter der Hülle und winzige Lamellen. Der junge Flaschenstäubling ist innen rein weiß.
-  amanita-ocreata: Das Ei des Westamerikanischen Knollenblätterpilzes ist glatt und zeigt im Längsschnitt Hut, Lamellen und Stiel. Der Flaschenstäubling ist stachelig und innen einheitlich.
+  amanita-ocreata: Das Ei von Amanita ocreata ist glatt und zeigt im Längsschnitt Hut, Lamellen und Stiel. Der Flaschenstäubling ist stachelig und innen einheitlich.
   scleroderma-citrinum: Der Kartoffelbovist ist hart und stiellos, mit dicker schuppiger Schale und bald violettschwarzem Inneren. Der Flaschenstäubling ist weich und dünnhäutig und hat einen stielartigen Teil.

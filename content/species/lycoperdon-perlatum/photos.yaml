@@ -4,9 +4,3 @@
   licenceUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Single_lycoperdon_perlatum.jpg
   creditConfirmed: true
-- file: lycoperdon-perlatum-2.jpg
-  author: Famberhorst
-  licence: CC BY-SA 4.0
-  licenceUrl: https://creativecommons.org/licenses/by-sa/4.0/
-  sourceUrl: https://commons.wikimedia.org/wiki/File:Parelstuifzwam_(Lycoperdon_perlatum)._Locatie,_Hortus_(Haren,_Groningen)_03.JPG
-  creditConfirmed: true

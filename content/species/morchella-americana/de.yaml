@@ -10,5 +10,5 @@ toxicity:
   effect: Rohe oder ungenügend gegarte Morcheln verursachen schwere Brechdurchfälle, auch Todesfälle sind bekannt. Größere Mengen können selbst gegart Gangstörungen auslösen, und zusammen mit Alkohol werden Magen-Darm-Beschwerden berichtet. Funde aus alten Obstplantagen können Blei und Arsen enthalten.
   onset: Magen-Darm-Beschwerden meist innerhalb von 5 Stunden, oft schon in der ersten; neurologische Beschwerden nach etwa 12 Stunden.
 lookAlikes:
-  gyromitra-esculenta: Die Frühjahrslorchel ist rotbraun, hirnartig gewunden und innen gekammert. Die Amerikanische Morchel ist grau bis gelb, wabig wie ein Schwamm und durchgehend hohl.
-  verpa-bohemica: Die Böhmische Verpel hat einen runzeligen Hut, der frei über dem wattig gefüllten Stiel hängt. Die Amerikanische Morchel hat einen wabigen Hut, der mit dem hohlen Stiel verwachsen ist.
+  gyromitra-esculenta: Die Frühjahrslorchel ist rotbraun, hirnartig gewunden und innen gekammert. Morchella americana ist grau bis gelb, wabig wie ein Schwamm und durchgehend hohl.
+  verpa-bohemica: Die Böhmische Verpel hat einen runzeligen Hut, der frei über dem wattig gefüllten Stiel hängt. Morchella americana hat einen wabigen Hut, der mit dem hohlen Stiel verwachsen ist.

@@ -4,7 +4,6 @@ edibility: edible
 cautions: [poisonousRaw, withAlcohol]
 commonNames:
   en: [American yellow morel, Blond morel]
-  de: [Amerikanische Morchel]
   fr: [Morille d'Amérique]
 regions: [easternNorthAmerica, westernNorthAmerica]
 hostTrees: [elm, ash, poplar, fruitTrees]
@@ -20,4 +19,4 @@ humidityMinPct: 72
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its fruiting in moist spring soil at about 10–15 °C.
+  note: The window follows a Missouri study that linked abundance to rain in the 30 days before fruiting (Mihail and others 2007, read in a summary only). The rest is estimated from its fruiting in moist spring soil at about 10–15 °C.

@@ -1,5 +1,5 @@
 latinName: Morchella elata
-synonyms: []
+synonyms: [Morchella conica]
 edibility: edible
 cautions: [poisonousRaw, withAlcohol]
 commonNames:

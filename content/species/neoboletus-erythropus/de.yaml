@@ -11,4 +11,4 @@ toxicity:
   onset: Nach 30 Minuten bis 4 Stunden.
 lookAlikes:
   rubroboletus-satanas: Der Satansröhrling hat einen kalkweißen Hut, einen genetzten Stiel und weißliches, langsam hellblau anlaufendes Fleisch. Der Flockenstielige Hexenröhrling hat einen dunkelbraunen Hut, einen beflockten Stiel und gelbes, sofort tiefblaues Fleisch.
-  rubroboletus-pulcherrimus: Der Westamerikanische Purpurröhrling trägt ein dunkelrotes Stielnetz, der Flockenstielige Hexenröhrling nur rote Flöckchen. Beide haben braune Hüte, rote Poren und blauendes Fleisch.
+  rubroboletus-pulcherrimus: Rubroboletus pulcherrimus trägt ein dunkelrotes Stielnetz, der Flockenstielige Hexenröhrling nur rote Flöckchen. Beide haben braune Hüte, rote Poren und blauendes Fleisch.

@@ -9,4 +9,5 @@ habitat: An Stümpfen und vergrabenen Wurzeln von Eichen und anderen Laubbäumen
 toxicity:
   effect: Illudin S und M verursachen roh wie gegart schweres Erbrechen, Krämpfe und Durchfall.
   onset: Nach 30 Minuten bis 3 Stunden.
-lookAlikes: {}
+lookAlikes:
+  pleurotus-ostreatus: Der Leuchtende Ölbaumpilz hat orange Lamellen, oranges Fleisch und einen langen Stiel. Der Austernseitling hat weißliche Lamellen, weißes Fleisch und höchstens einen kurzen seitlichen Stiel.

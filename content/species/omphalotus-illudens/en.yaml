@@ -9,4 +9,5 @@ habitat: On stumps and buried roots of oak and other broadleaf trees, also in la
 toxicity:
   effect: Illudins S and M cause severe vomiting, cramps and diarrhoea, whether it is raw or cooked.
   onset: From 30 minutes to 3 hours.
-lookAlikes: {}
+lookAlikes:
+  pleurotus-ostreatus: The eastern jack-o'-lantern has orange gills and flesh and a long stem. The oyster mushroom has whitish gills, white flesh and at most a short side stem.

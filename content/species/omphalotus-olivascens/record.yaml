@@ -4,7 +4,6 @@ edibility: toxic
 cautions: []
 commonNames:
   en: [Western jack-o'-lantern]
-  de: [Olivfarbener Ölbaumtrichterling]
 regions: [westernNorthAmerica]
 hostTrees: [oak, eucalyptus]
 underside: gills

@@ -9,4 +9,4 @@ habitat: An toten oder geschwächten Buchen, Pappeln, Weiden und anderen Laubbä
 lookAlikes:
   pleurocybella-porrigens: Der Ohrförmige Seitling ist reinweiß, sehr dünn und stiellos und wächst an morschem Nadelholz. Der Austernseitling ist grau bis braun und dickfleischig und wächst vor allem an Laubholz.
   omphalotus-olearius: Der Ölbaumtrichterling hat orange Lamellen, oranges Fleisch und einen langen Stiel. Der Austernseitling hat weißliche Lamellen, weißes Fleisch und höchstens einen kurzen seitlichen Stiel.
-  omphalotus-olivascens: Der Olivfarbene Ölbaumtrichterling hat olivorange Lamellen, ebensolches Fleisch und gelbliche Sporen. Der Austernseitling hat weißliche Lamellen, weißes Fleisch und weiße bis lila Sporen. Beide wachsen im Winter an kalifornischen Eichen.
+  omphalotus-olivascens: Omphalotus olivascens hat olivorange Lamellen, ebensolches Fleisch und gelbliche Sporen. Der Austernseitling hat weißliche Lamellen, weißes Fleisch und weiße bis lila Sporen. Beide wachsen im Winter an kalifornischen Eichen.

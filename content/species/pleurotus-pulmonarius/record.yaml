@@ -6,7 +6,6 @@ commonNames:
   en: [Pale oyster, Phoenix oyster, Summer oyster]
   de: [Lungenseitling, Sommerausternseitling]
   fr: [Pleurote pulmonaire]
-  es: [Seta de ostra de verano]
   pl: [Boczniak łyżkowaty]
 regions:
   [

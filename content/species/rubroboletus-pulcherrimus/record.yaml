@@ -4,7 +4,6 @@ edibility: deadly
 cautions: []
 commonNames:
   en: [Red-pored bolete]
-  de: [Westamerikanischer Purpurröhrling]
 regions: [westernNorthAmerica]
 hostTrees: [fir, douglasFir, hemlock, oak]
 underside: pores

@@ -7,5 +7,5 @@ features:
   flesh: Weiß, hart und spröde, weder rötend noch schwärzend. Geruch schwach.
 habitat: Halb im Boden verborgen in Nadel- und Mischwäldern Nordamerikas, am häufigsten im Westen.
 lookAlikes:
-  russula-subnigricans: Der Kurzstielige Weißtäubling hat gedrängte Lamellen und weiß bleibendes Fleisch. Der Asiatische Gifttäubling hat einen graueren Hut, dicke, entfernte Lamellen und langsam rötendes Fleisch.
-  tricholoma-murrillianum: Der Kurzstielige Weißtäubling ist ringlos, bricht wie Kreide und riecht kaum. Der Westamerikanische Matsutake hat einen aufsteigenden Ring, faseriges Fleisch und Zimtgeruch.
+  russula-subnigricans: Russula brevipes hat gedrängte Lamellen und weiß bleibendes Fleisch. Russula subnigricans hat einen graueren Hut, dicke, entfernte Lamellen und langsam rötendes Fleisch.
+  tricholoma-murrillianum: Russula brevipes ist ringlos, bricht wie Kreide und riecht kaum. Tricholoma murrillianum hat einen aufsteigenden Ring, faseriges Fleisch und Zimtgeruch.

@@ -4,7 +4,6 @@ edibility: edible
 cautions: []
 commonNames:
   en: [Short-stemmed brittlegill, Short-stemmed russula, Stubby brittlegill]
-  de: [Kurzstieliger Weißtäubling]
   fr: [Russule à pied court]
   es: [Trompa blanca]
 regions: [easternNorthAmerica, westernNorthAmerica, asia]

@@ -4,7 +4,6 @@ edibility: deadly
 cautions: []
 commonNames:
   en: [Rank russula, Nisekurohatsu]
-  de: [Asiatischer Gifttäubling]
 regions: [easternNorthAmerica, asia]
 hostTrees: [oak, chestnut]
 underside: gills

@@ -7,7 +7,7 @@ commonNames:
   de: [Körnchenröhrling, Schmerling]
   fr: [Bolet granulé, Nonnette pleureuse]
   es: [Boleto granulado]
-  it: [Pinarolo granuloso, Pinarello]
+  it: [Pinarello]
   pl: [Maślak ziarnisty]
 regions: [northernEurope, centralEurope, southernEurope, asia, southernHemisphere]
 hostTrees: [pine]

@@ -10,9 +10,3 @@
   licenceUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Ruhland,_Grenzstra%C3%9Fe_bei_Hausnr._1,_Butterpilz_am_Parkplatzrand,_Entwicklungsreihe,_Herbst,_02.jpg
   creditConfirmed: true
-- file: suillus-luteus-3.jpg
-  author: Dmitry Brant
-  licence: CC BY-SA 4.0
-  licenceUrl: https://creativecommons.org/licenses/by-sa/4.0/
-  sourceUrl: https://commons.wikimedia.org/wiki/File:Suillus_luteus_1.jpg
-  creditConfirmed: true

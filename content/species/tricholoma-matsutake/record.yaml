@@ -23,4 +23,4 @@ humidityMinPct: 84
 frostTolerant: false
 requirementsBasis:
   kind: estimate
-  note: Estimated from its fruiting as the soil cools after a wet late summer.
+  note: The upper temperature agrees with the onset of fruiting at a ground temperature of about 15 °C in a cold region of Japan (abstract at https://www.jstage.jst.go.jp/article/msb/28/2/28_80/_article/-char/en). Rain and humidity are estimated.

@@ -4,8 +4,6 @@ edibility: edible
 cautions: []
 commonNames:
   en: [Western matsutake, White matsutake, American matsutake]
-  de: [Westamerikanischer Matsutake]
-  fr: [Matsutaké de l'Ouest]
 regions: [westernNorthAmerica]
 hostTrees: [pine, douglasFir, hemlock, fir]
 underside: gills

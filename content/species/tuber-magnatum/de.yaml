@@ -1,4 +1,4 @@
-description: Eine glatte, helle Trüffel mit durchdringendem Geruch nach Knoblauch und Käse. Sie liegt tief im Boden und wird mit ausgebildeten Hunden gesucht, meist nur mit Lizenz.
+description: Eine glatte, helle Trüffel mit durchdringendem Geruch nach Knoblauch und Käse. Sie liegt tief im Boden und wird mit ausgebildeten Hunden gesucht, meist nur mit Lizenz. Die ähnliche Mäandertrüffel (Choiromyces meandriformis) kann Magen-Darm-Vergiftungen verursachen.
 features:
   cap: Gelappte Knolle von 2–12 cm, glatt, hellocker, manchmal grünlich getönt.
   gills: Keine; das volle Innere ist cremefarben bis rosabraun und sehr fein weiß geadert.

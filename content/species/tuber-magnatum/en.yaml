@@ -1,4 +1,4 @@
-description: A smooth, pale truffle with a penetrating smell of garlic and cheese. It lies deep in the soil and is found with trained dogs, under local licensing rules.
+description: A smooth, pale truffle with a penetrating smell of garlic and cheese. It lies deep in the soil and is found with trained dogs, under local licensing rules. The similar Choiromyces meandriformis can cause stomach poisoning.
 features:
   cap: A lobed tuber 2–12 cm across, smooth, pale ochre, sometimes with a greenish cast.
   gills: None; the solid interior is cream to pinkish brown with very fine white veins.

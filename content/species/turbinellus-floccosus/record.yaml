@@ -4,7 +4,6 @@ edibility: toxic
 cautions: []
 commonNames:
   en: [Scaly vase, Woolly chanterelle, Scaly chanterelle]
-  de: [Schuppiges Schweinsohr]
   fr: [Chanterelle à flocons]
   es: [Corneta]
 regions: [easternNorthAmerica, westernNorthAmerica, asia]

@@ -8,5 +8,5 @@ features:
 habitat: Auf warmem, verrottendem Stroh, Kompost und Häckselhaufen; in gemäßigten Breiten im Freien selten.
 toxicity:
   effect: Roh oder ungenügend gegart enthält er Volvatoxin, ein hitzeempfindliches Eiweiß, das Zellen schädigt und Magen-Darm-Beschwerden auslösen kann.
-  onset: Meist binnen weniger Stunden. Beschwerden nach 6 Stunden oder später können eine Knollenblätterpilzvergiftung anzeigen und sind ein Notfall.
+  onset: Meist binnen weniger Stunden. Beschwerden nach 6 Stunden oder später können eine Knollenblätterpilzvergiftung anzeigen und sind ein Notfall. Ein früher Beginn schließt das nicht aus; ruf deshalb immer den Giftnotruf an.
 lookAlikes: {}

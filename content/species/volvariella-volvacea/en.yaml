@@ -8,5 +8,5 @@ features:
 habitat: On warm, rotting straw, compost and woodchip heaps; rare outdoors in temperate regions.
 toxicity:
   effect: Raw or undercooked, it contains volvatoxin, a heat-sensitive protein that damages cells and can upset the stomach.
-  onset: Usually within a few hours. Symptoms after 6 hours or more may mean death cap poisoning and are an emergency.
+  onset: Usually within a few hours. Symptoms after 6 hours or more may mean death cap poisoning and are an emergency. An early start does not rule that out, so always call a poison centre.
 lookAlikes: {}

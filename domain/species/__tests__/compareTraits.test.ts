@@ -16,9 +16,12 @@ test('returns only the traits that differ', () => {
   ]);
 });
 
-test('two kinds of ring are not a difference', () => {
-  const first = createSpeciesWithTraits({ ring: 'band' });
-  const second = createSpeciesWithTraits({ ring: 'zone' });
+test.each([
+  ['band', 'skirt'],
+  ['zone', 'none'],
+])('ring %s against %s is not a difference', (firstRing, secondRing) => {
+  const first = createSpeciesWithTraits({ ring: firstRing });
+  const second = createSpeciesWithTraits({ ring: secondRing });
   expect(findDifferingTraits(first, second)).toEqual([]);
 });
 

@@ -18,6 +18,7 @@ test.each([
   ['hen of the woods', 'grifola-frondosa'],
   ['hen\u2011of\u2011the\u00a0woods', 'grifola-frondosa'],
   ['Xerocomus badius', 'imleria-badia'],
+  ['Morchella conica', 'morchella-elata'],
   ['maronenroehrling', 'imleria-badia'],
   ['deathcap', 'amanita-phalloides'],
   ['St. George’s', 'calocybe-gambosa'],

@@ -1,0 +1,19 @@
+form: bolete
+capShape: hemispherical
+capSurface: smooth
+decurrent: false
+stemShape: club
+stemWidth: stout
+stemLength: medium
+stemSurface: netted
+ring: none
+volva: none
+clustered: false
+substrate: moss
+colors:
+  cap: '#D9D2BE'
+  capCenter: '#B8AD92'
+  underside: '#E6CF55'
+  stem: '#EBCB4E'
+  stemBase: '#B92F3E'
+  stemMarks: '#F3E3B0'

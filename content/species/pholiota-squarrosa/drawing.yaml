@@ -1,0 +1,19 @@
+form: gilled
+capShape: convex
+capSurface: scaly
+decurrent: false
+stemShape: equal
+stemWidth: slender
+stemLength: long
+stemSurface: scaly
+ring: band
+volva: none
+clustered: true
+substrate: wood
+colors:
+  cap: '#E6C878'
+  capCenter: '#C99A48'
+  capMarks: '#8E5424'
+  underside: '#C9B068'
+  stem: '#E2C884'
+  stemMarks: '#96592A'
