@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LatinName } from '@/components/species/LatinName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { AppText, Banner, Card, Column, Icon, ProgressBar, Row, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
@@ -50,9 +51,7 @@ function RecordedCandidate({ candidate, species }: CandidateProps & { species: S
               <AppText variant="heading">{text.commonName}</AppText>
               <HazardTag hazard={candidate.hazard} />
             </Row>
-            <AppText variant="caption" italic>
-              {species.latinName}
-            </AppText>
+            <LatinName species={species} variant="caption" />
           </Column>
           <Icon name="chevron-forward" size={18} />
         </Row>

@@ -8,6 +8,7 @@ export function useTaxonName(): (taxon: Taxon) => string {
   const getSpeciesText = useSpeciesText();
   return ({ speciesId, name }) => {
     const species = speciesId ? speciesById.get(speciesId) : undefined;
-    return species ? `${getSpeciesText(species).commonName} (${name})` : name;
+    const commonName = species ? getSpeciesText(species).commonName : name;
+    return commonName === name ? name : `${commonName} (${name})`;
   };
 }
