@@ -3,6 +3,8 @@ import type { Coordinates } from '@/domain/geo/coordinates';
 import type { ConditionScore } from '@/domain/scoring/types';
 import type { CellWeather } from '@/domain/weather/types';
 
+import type { EncodedCellWeather } from './weatherEncoding';
+
 export const SEARCH_RADII_KM = [5, 10, 25, 50, 100] as const;
 export type SearchRadiusKm = (typeof SEARCH_RADII_KM)[number];
 export const DEFAULT_RADIUS_KM: SearchRadiusKm = 25;
@@ -48,3 +50,8 @@ export interface SearchResponse extends ScoredForestList {
   /** Set when `forests` is empty and the dataset is not. */
   nearestCoverage: NearestCoverage | null;
 }
+
+/** A list as its callable returns it. Plain `weatherCells` alone can exceed MAX_REPLY_BYTES. */
+export type EncodedReply<T extends ScoredForestList> = Omit<T, 'weatherCells'> & {
+  encodedWeatherCells: EncodedCellWeather[];
+};

@@ -7,6 +7,7 @@ import { findNearestForests } from '@/domain/search/nearestForests';
 import {
   MAX_SEARCH_RESULTS,
   SEARCH_RADII_KM,
+  type EncodedReply,
   type ScoredForestList,
   type SearchRequest,
   type SearchResponse,
@@ -26,11 +27,11 @@ import {
 } from './scoredForestList';
 
 export interface ForestSearch {
-  searchNearest(request: SearchRequest, caller: Caller): Promise<SearchResponse>;
-  searchDistant(request: SearchRequest, caller: Caller): Promise<ScoredForestList>;
+  searchNearest(request: SearchRequest, caller: Caller): Promise<EncodedReply<SearchResponse>>;
+  searchDistant(request: SearchRequest, caller: Caller): Promise<EncodedReply<ScoredForestList>>;
 }
 
-export const MAX_DISTANT_RESULTS = 8;
+const MAX_DISTANT_RESULTS = 8;
 
 /** Holds the tile, weather and species caches. Create it once per function instance. */
 export function createForestSearch(services: ServerServices): ForestSearch {

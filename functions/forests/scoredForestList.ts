@@ -7,7 +7,8 @@ import {
   selectOutlines,
 } from '@/domain/search/replyBudget';
 import type { ForestMatch } from '@/domain/search/tileTraversal';
-import type { ScoredForest, ScoredForestList } from '@/domain/search/types';
+import type { EncodedReply, ScoredForest, ScoredForestList } from '@/domain/search/types';
+import { encodeCellWeather } from '@/domain/search/weatherEncoding';
 import type { Species } from '@/domain/species/types';
 import { getCellKey } from '@/domain/weather/cell';
 import type { WeatherCells } from '@/domain/weather/types';
@@ -51,20 +52,18 @@ export function rankMatches(
 export function buildScoredForestList(
   matches: ForestMatch[],
   input: ScoringInput,
-): ScoredForestList {
+): EncodedReply<ScoredForestList> {
   const computedAt = new Date(input.timeMs).toISOString();
   const ranking = rankMatches(matches, input);
-  const cellKeys = listCellKeys(matches).filter((cellKey) => cellKey in input.weather.cells);
-  const list: ScoredForestList = {
+  const cells = listCellKeys(matches).flatMap((cellKey) => input.weather.cells[cellKey] ?? []);
+  const list: EncodedReply<ScoredForestList> = {
     forests: ranking.map(({ match, score }) =>
       createScoredForest(
         match,
         score && { ...score, forestId: match.forest.id, speciesId: input.species.id, computedAt },
       ),
     ),
-    weatherCells: Object.fromEntries(
-      cellKeys.map((cellKey) => [cellKey, input.weather.cells[cellKey]]),
-    ),
+    encodedWeatherCells: cells.map(encodeCellWeather),
     stale: input.weather.stale,
     computedAt,
     credits: [...new Set(matches.flatMap((match) => match.region.credits))],

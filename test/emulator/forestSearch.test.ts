@@ -1,10 +1,18 @@
+import { bundledCatalog } from '@/content/catalog';
 import { offsetCoordinates } from '@/dev/forests/generateWoods';
+import { rankForests } from '@/domain/scoring/rankForests';
+import { getSearchDate } from '@/domain/scoring/week';
 import { MAX_REPLY_BYTES } from '@/domain/search/replyBudget';
+import { decodeWeatherCells } from '@/domain/search/weatherEncoding';
 import { getCellKey } from '@/domain/weather/cell';
 import { countDocumentReads } from '@/test/support/documentReads';
 import { TEST_ORIGIN } from '@/test/support/forestDataset';
 import { importForestFixtures, importLandscape } from '@/test/support/forestFixtures';
-import { measureReplyBytes, startSearchBackend } from '@/test/support/searchBackend';
+import {
+  measureReplyBytes,
+  SEARCH_SPECIES_ID,
+  startSearchBackend,
+} from '@/test/support/searchBackend';
 
 jest.mock('firebase-functions/logger');
 
@@ -72,7 +80,7 @@ describe('with 300 forests at one per 2 km²', () => {
   afterAll(() => backend.upstream.stopServer());
 
   test('the first search of an instance reads at most 60 documents', () => {
-    expect(documentCount).toBeGreaterThan(Object.keys(response.weatherCells).length);
+    expect(documentCount).toBeGreaterThan(response.encodedWeatherCells.length);
     expect(documentCount).toBeLessThanOrEqual(60);
   });
 
@@ -83,12 +91,24 @@ describe('with 300 forests at one per 2 km²', () => {
   });
 });
 
-test('outlines lose detail so that 200 forests in more than 65 weather cells fit in 170 KB', async () => {
-  const backend = await startSearchBackend();
-  await importLandscape(backend.firestore, TEST_ORIGIN, 200, 25);
-  const response = await backend
-    .searchNearest(TEST_ORIGIN, 100)
-    .finally(backend.upstream.stopServer);
-  expect(Object.keys(response.weatherCells).length).toBeGreaterThan(65);
-  expect(measureReplyBytes(response)).toBeLessThanOrEqual(MAX_REPLY_BYTES);
+describe('with 200 forests spread over a 100 km radius', () => {
+  let response;
+  beforeAll(async () => {
+    const backend = await startSearchBackend();
+    await importLandscape(backend.firestore, TEST_ORIGIN, 200, 140);
+    response = await backend.searchNearest(TEST_ORIGIN, 100).finally(backend.upstream.stopServer);
+  });
+
+  test('a reply with more than 180 weather cells fits in 170 KB', () => {
+    expect(response.encodedWeatherCells.length).toBeGreaterThan(180);
+    expect(measureReplyBytes(response)).toBeLessThanOrEqual(MAX_REPLY_BYTES);
+  });
+
+  test("the decoded weather gives the server's scores", () => {
+    const species = bundledCatalog.species.find(({ id }) => id === SEARCH_SPECIES_ID);
+    const weatherCells = decodeWeatherCells(response.encodedWeatherCells);
+    const date = getSearchDate(Date.parse(response.computedAt), TEST_ORIGIN, weatherCells);
+    const ranking = rankForests(species, response.forests, weatherCells, date);
+    expect(response.forests).toMatchObject(ranking.map(({ score }) => ({ score })));
+  });
 });

@@ -6,16 +6,13 @@ export const SEARCH_SPECIES_ID = 'boletus-edulis';
 
 /** One in-process instance of the forest functions, on an empty project with its own weather. */
 export async function startSearchBackend() {
-  const { services, upstream, advanceClock } = await startWeatherBackend();
-  const { searchForests, searchDistantForests } = createForestFunctions(services);
-  const createRequest = (origin, radiusKm = 25) =>
-    createGuestRequest({ speciesId: SEARCH_SPECIES_ID, origin, radiusKm });
+  const { services, upstream } = await startWeatherBackend();
+  const { searchForests } = createForestFunctions(services);
   return {
     firestore: services.firestore,
     upstream,
-    advanceClock,
-    searchNearest: (origin, radiusKm?) => searchForests.run(createRequest(origin, radiusKm)),
-    searchDistant: (origin, radiusKm?) => searchDistantForests.run(createRequest(origin, radiusKm)),
+    searchNearest: (origin, radiusKm = 25) =>
+      searchForests.run(createGuestRequest({ speciesId: SEARCH_SPECIES_ID, origin, radiusKm })),
   };
 }
 
