@@ -3,16 +3,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText, Column, Icon, Row, Touchable, UpdatedStamp } from '@/components/ui';
 import { MIN_TARGET_SIZE, radii } from '@/constants/theme';
-import type { Score } from '@/domain/scoring/types';
-import { findBestDay } from '@/domain/scoring/week';
+import { countFavourableResults, findBestDay, type ScoredDay } from '@/domain/scoring/week';
 import { useBandAppearance } from '@/hooks/useBandAppearance';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ScoreBadge } from './ScoreBadge';
 
+type DatedDay = ScoredDay & { date: string };
+
 interface DayStripProps {
-  days: { date: string; score: Score | null }[];
+  days: DatedDay[];
   today: string;
   selectedDate?: string;
   onSelectDate: (date: string) => void;
@@ -32,6 +33,15 @@ export function DayStrip({ days, today, selectedDate, onSelectDate, timestamp }:
     if (date === today) return t('common:today');
     // The weekday of a past date would read as the coming one.
     return date < today ? formatShortDate(date) : formatName(date);
+  }
+
+  function describeBestDay(day: DatedDay): string {
+    if (day.date < today) return t('week.expired');
+    const forestCount = countFavourableResults(day);
+    return t(forestCount > 1 ? 'week.bestDayWithCount' : 'week.bestDay', {
+      day: getDayName(day.date, formatWeekday),
+      forestCount,
+    });
   }
 
   return (
@@ -80,9 +90,7 @@ export function DayStrip({ days, today, selectedDate, onSelectDate, timestamp }:
           <Row gap="xs">
             <Icon name={bestDay.date < today ? 'time' : 'star'} size={15} />
             <AppText variant="label" color={colors.heading}>
-              {bestDay.date < today
-                ? t('week.expired')
-                : t('week.bestDay', { day: getDayName(bestDay.date, formatWeekday) })}
+              {describeBestDay(bestDay)}
             </AppText>
           </Row>
         )}

@@ -5,7 +5,7 @@ export interface Coordinates {
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
-export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function convertToRadians(degrees: number): number {

@@ -35,8 +35,7 @@ export interface Conditions {
   meanHumidityPct: number;
 }
 
-export const LIMITING_FACTORS = ['wrongTrees', 'recentFrost', 'tooDry', 'rainTooRecent'] as const;
-export type LimitingFactor = (typeof LIMITING_FACTORS)[number];
+export type LimitingFactor = 'wrongTrees' | 'recentFrost' | 'tooDry' | 'rainTooRecent';
 
 export interface Assessment {
   /** Null when weather is missing in season. Out of season it is 0 with or without weather. */

@@ -69,6 +69,6 @@ export function findBestDay<Day extends ScoredDay>(days: Day[]): Day | null {
   return bestDay ?? null;
 }
 
-function countFavourableResults({ results = [] }: ScoredDay): number {
+export function countFavourableResults({ results = [] }: ScoredDay): number {
   return results.filter(({ score }) => score?.band === 'favourable').length;
 }
