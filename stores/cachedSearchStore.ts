@@ -1,6 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { isSimilarRequest } from '@/domain/planning/searchParams';
 import type { ScoredForestList, SearchRequest } from '@/domain/search/types';
 
 import { queryClient } from './queryCache';
@@ -33,6 +34,15 @@ function listCachedSearches(): CachedSearch[] {
       return [{ accountId, kind, request, response }];
     })
     .sort((a, b) => Date.parse(b.response.computedAt) - Date.parse(a.response.computedAt));
+}
+
+export function findSimilarCachedRequest(
+  accountId: string,
+  request: SearchRequest,
+): SearchRequest | undefined {
+  return listCachedSearches().find(
+    (search) => search.accountId === accountId && isSimilarRequest(search.request, request),
+  )?.request;
 }
 
 /** The searches of all accounts in the query cache, newest first. */

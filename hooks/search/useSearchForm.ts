@@ -3,11 +3,12 @@ import { useCallback, useRef, useState } from 'react';
 
 import { requestCurrentLocation, type LocationFailure } from '@/device/location';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { encodeSearchParams, isSimilarRequest } from '@/domain/planning/searchParams';
+import { encodeSearchParams } from '@/domain/planning/searchParams';
+import { useAccountId } from '@/hooks/useAccountId';
+import { findSimilarCachedRequest } from '@/stores/cachedSearchStore';
 import { updateLastSearch, useLastSearch } from '@/stores/searchStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
-import { useRecentSearches } from './useRecentSearches';
 import { useSearchableSpecies } from './useSearchableSpecies';
 
 export type SearchForm = ReturnType<typeof useSearchForm>;
@@ -17,7 +18,7 @@ export function useSearchForm() {
   const lastSearch = useLastSearch();
   const radiusKm = useSettingsStore((settings) => settings.lastRadiusKm);
   const { options } = useSearchableSpecies(lastSearch.origin);
-  const recentSearches = useRecentSearches();
+  const accountId = useAccountId();
   const [isLocating, setIsLocating] = useState(false);
   const [pinPicker, setPinPicker] = useState<{ locationFailure?: LocationFailure } | null>(null);
   const requestIdRef = useRef(0);
@@ -43,14 +44,12 @@ export function useSearchForm() {
   function searchFromOrigin(origin: Coordinates, speciesId = species.id): void {
     const request = { speciesId, origin, radiusKm };
     // No two position fixes are equal, and a new cache key would have no result to fall back on.
-    const similarSearch = recentSearches.find((search) =>
-      isSimilarRequest(search.request, request),
-    );
+    const cachedRequest = findSimilarCachedRequest(accountId, request);
     setPinPicker(null);
     updateLastSearch({ speciesId, origin });
     router.navigate({
       pathname: '/results',
-      params: encodeSearchParams(similarSearch?.request ?? request),
+      params: encodeSearchParams(cachedRequest ?? request),
     });
   }
 

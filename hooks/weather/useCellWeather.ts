@@ -8,11 +8,13 @@ import { fetchCellWeather } from '@/firebase/weather';
 import { useCachedSearches } from '@/hooks/search/useCachedSearches';
 import { useAccountId } from '@/hooks/useAccountId';
 import { getWeatherStaleTime } from '@/stores/queryCache';
+import { useSavedForests } from '@/stores/savedForestStore';
 
-/** The newest known weather at `coordinates`, from its own query or from a cached search. */
+/** The newest known weather at `coordinates`, from its own query, a cached search or a saved forest. */
 export function useCellWeather(coordinates: Coordinates | null) {
   const accountId = useAccountId();
   const cachedSearches = useCachedSearches();
+  const savedForests = useSavedForests();
   const isFocused = useIsFocused();
   const cellKey = coordinates && getCellKey(coordinates);
 
@@ -28,5 +30,9 @@ export function useCellWeather(coordinates: Coordinates | null) {
   const searchedWeather = cellKey
     ? cachedSearches.map(({ response }) => response.weatherCells[cellKey])
     : [];
-  return { weather: findNewestWeather([data, ...searchedWeather]), error, isFetching, refetch };
+  const savedWeather = savedForests.flatMap((saved) =>
+    saved.weather?.cellKey === cellKey ? [saved.weather] : [],
+  );
+  const weather = findNewestWeather([data, ...searchedWeather, ...savedWeather]);
+  return { weather, error, isFetching, refetch };
 }
