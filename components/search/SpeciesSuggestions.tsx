@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { NeverEatNotice } from '@/components/species/NeverEatNotice';
 import { SpeciesCard } from '@/components/species/SpeciesCard';
 import { AppText, Column } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -36,7 +35,6 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
       <AppText variant="caption">
         {isRanked ? t('suggestions.ranked') : t('suggestions.unranked')}
       </AppText>
-      <NeverEatNotice compact />
       <FlatList
         horizontal
         data={suggestions}
@@ -48,6 +46,7 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
         contentContainerStyle={styles.listContent}
         renderItem={({ item }) => (
           <SpeciesCard
+            hideTags
             species={item.species}
             caption={getCaption(item)}
             onPress={() => searchForSpecies(item.species.id)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CarShortcut } from '@/components/field/CarShortcut';
 import { PinPickerSheet } from '@/components/map/PinPickerSheet';
 import { OfflineBanner, Screen } from '@/components/ui';
 import { useSearchForm } from '@/hooks/search/useSearchForm';
@@ -17,6 +18,7 @@ export function WhereToGoScreen() {
   return (
     <Screen title={t('home.title')}>
       <Shortcuts />
+      <CarShortcut />
       <OfflineBanner message={t('home.offline')} />
       <SearchCard form={form} />
       {isOnline && <SpeciesSuggestions form={form} />}
