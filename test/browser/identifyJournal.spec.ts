@@ -49,3 +49,18 @@ test('a find saved offline without a name is analysed from its entry later', asy
   await app.openMenuItem('Identify');
   await expect(app.page.getByRole('tab', { name: 'Cap, no photo yet' })).toBeVisible();
 });
+
+test('a saved entry keeps the red warning of a hidden candidate offline', async ({ app, page }) => {
+  await launchWithPhoto(app, 'parasolWithHiddenLepiota');
+  await getButton(app, 'Analyse').click();
+  await getButton(app, 'Save to journal').click();
+  await app.waitForStoredText('queryCache', 'dangerousTaxa');
+  await getButton(app, 'Save').click();
+  await expect(app.getText('Saved to your journal')).toBeVisible();
+
+  await app.goOffline();
+  await app.restart('/journal');
+  await page.getByTestId('entry-row').click();
+
+  await expect(page.getByRole('alert')).toContainText(/This could be poisonous.*Lepiota/);
+});

@@ -3,13 +3,14 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DestructiveButton } from '@/components/journal/DestructiveButton';
-import { Banner, Button, Card, Screen } from '@/components/ui';
+import { Button, Card, Screen } from '@/components/ui';
 import type { FormSetup } from '@/domain/journalForm/formSetup';
 import { useEntryForm } from '@/hooks/journal/useEntryForm';
 import { useEntryPhotos } from '@/hooks/journal/useEntryPhotos';
 import { useJournalEntry } from '@/hooks/journalSync/useJournalEntry';
 
 import { DraftBanner } from './DraftBanner';
+import { IdentificationWarnings } from './IdentificationWarnings';
 import { LocationCard } from './LocationCard';
 import { NotesField } from './NotesField';
 import { PhotosCard } from './PhotosCard';
@@ -53,7 +54,7 @@ export function EntryForm({ setup, onClose }: { setup: FormSetup; onClose: () =>
         <Card>
           <SpeciesField />
           {setup.initialValues.identificationId !== null && (
-            <Banner tone="warning" message={t('species.aiWarning')} />
+            <IdentificationWarnings identificationId={setup.initialValues.identificationId} />
           )}
           {hasSavedPhotos && (
             <Button
