@@ -43,9 +43,13 @@ export async function buildRegion(
   options: BuildOptions,
   spillFile: SpillFile,
 ): Promise<BuiltRegion> {
-  const report = createImportReport();
+  const report = createImportReport(options.minAreaHa ?? DEFAULT_MIN_AREA_HA);
   const context = { regionId: getRegionId(options.regionName), spillFile, report };
-  const forestEntries = createForests(await collectParcels(features, context), options, context);
+  const forestEntries = createForests(
+    await collectParcels(features, context),
+    context,
+    options.onProgress,
+  );
   if (forestEntries.length === 0) {
     throw new Error(
       `${formatImportReport(report)}\nNo forests to import. ${explainEmptyResult(report)}`,
@@ -62,9 +66,10 @@ export async function buildRegion(
 
 function createForests(
   parcels: Parcel[],
-  { minAreaHa = DEFAULT_MIN_AREA_HA, onProgress }: BuildOptions,
   { spillFile, report }: ImportContext,
+  onProgress?: ProgressListener,
 ): TileEntry[] {
+  const { minAreaHa } = report;
   const entries: TileEntry[] = [];
   let processedCount = 0;
   for (const group of joinParcels(parcels, Math.max(minAreaHa, DEFAULT_MIN_AREA_HA), spillFile)) {

@@ -5,6 +5,7 @@ import { getNonPolygonReason, parsePolygons } from './geometry/parsePolygons';
 import {
   getPolygonBounds,
   measureAreaHa,
+  packPolygon,
   sortByAreaDescending,
   type Polygon,
 } from './geometry/polygon';
@@ -79,7 +80,7 @@ export async function collectParcels(
       const details: ParcelDetails = {
         attributes,
         bounds: getPolygonBounds(polygon),
-        polygonPointer: spillFile.append(polygon),
+        polygonPointer: spillFile.append(packPolygon(polygon)),
       };
       const { offset, byteCount } = spillFile.append(details);
       parcels.push({ id, areaHa: measureAreaHa(polygon), offset, byteCount });

@@ -1,8 +1,9 @@
 import { Command } from 'commander';
 
+import type { Bounds } from '@/domain/forests/bounds';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { DEFAULT_RADIUS_KM } from '@/domain/search/types';
-import { connectFirestore } from '@/scripts/shared/connectFirestore';
+import { connectFirestore, isEmulatorProject } from '@/scripts/shared/connectFirestore';
 import { runCommand } from '@/scripts/shared/runCommand';
 
 import { DEFAULT_MIN_AREA_HA } from './buildRegion';
@@ -14,6 +15,7 @@ import type { JsonSource } from './input/jsonRecords';
 import { openOverpassSource } from './input/overpassSource';
 import { readFeatures } from './input/readFeatures';
 import { createProgressBar, type ProgressListener } from './progress';
+import type { PublishOutcome } from './storage/regionCatalog';
 
 interface CommandOptions {
   around?: Coordinates;
@@ -30,12 +32,34 @@ interface Input {
   openSource(onProgress: ProgressListener): Promise<JsonSource>;
 }
 
-const OUTCOME_LABELS: Record<ImportResult['outcome'], string> = {
+const OUTCOME_LABELS: Record<PublishOutcome, string> = {
   added: 'Added region',
   replaced: 'Replaced region',
   unchanged: 'No change to region',
-  dryRun: 'Dry run: nothing was written for region',
 };
+
+function formatPosition({ lat, lon }: Coordinates): string {
+  const latLabel = `${Math.abs(lat).toFixed(2)}°${lat < 0 ? 'S' : 'N'}`;
+  const lonLabel = `${Math.abs(lon).toFixed(2)}°${lon < 0 ? 'W' : 'E'}`;
+  return `${latLabel} ${lonLabel}`;
+}
+
+/** Shows the editor swapped axes and stray polygons, which are valid input. */
+function formatExtent({ south, west, north, east }: Bounds): string {
+  const southWest = formatPosition({ lat: south, lon: west });
+  const northEast = formatPosition({ lat: north, lon: east });
+  return `Extent: ${southWest} to ${northEast}`;
+}
+
+function formatOutcome(
+  outcome: ImportResult['outcome'],
+  regionName: string,
+  projectId?: string,
+): string {
+  if (outcome === 'dryRun') return `Dry run: nothing was written for region "${regionName}"`;
+  const target = isEmulatorProject(projectId) ? 'the emulator' : `project ${projectId}`;
+  return `${OUTCOME_LABELS[outcome]} "${regionName}" in ${target}`;
+}
 
 function selectInput(file: string | undefined, { around, radius }: CommandOptions): Input {
   if (file && !around && radius === undefined) {
@@ -46,10 +70,8 @@ function selectInput(file: string | undefined, { around, radius }: CommandOption
   }
   if (file || !around) throw new Error('Pass either a FILE or --around LAT,LON --radius KM.');
 
-  const latLabel = `${Math.abs(around.lat).toFixed(2)}°${around.lat < 0 ? 'S' : 'N'}`;
-  const lonLabel = `${Math.abs(around.lon).toFixed(2)}°${around.lon < 0 ? 'W' : 'E'}`;
   return {
-    defaultRegionName: `${latLabel} ${lonLabel}`,
+    defaultRegionName: formatPosition(around),
     openSource() {
       console.log('An Overpass query can take a few minutes.');
       return openOverpassSource({
@@ -68,14 +90,16 @@ async function runImport(file: string | undefined, options: CommandOptions): Pro
   const firestore = options.dryRun ? null : await connectFirestore(options.project);
   const progressBar = createProgressBar();
   const features = readFeatures(await input.openSource(progressBar.update));
-  const { report, outcome } = await importForests(firestore, features, {
+  const { report, bounds, outcome } = await importForests(firestore, features, {
     regionName,
     isNameDerived: options.region === undefined,
     minAreaHa: options.minArea,
     credit: options.credit?.trim(),
     onProgress: progressBar.update,
   }).finally(progressBar.stop);
-  console.log(`${formatImportReport(report)}\n${OUTCOME_LABELS[outcome]} "${regionName}"`);
+  console.log(formatImportReport(report));
+  console.log(formatExtent(bounds));
+  console.log(formatOutcome(outcome, regionName, options.project));
 }
 
 runCommand(

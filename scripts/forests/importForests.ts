@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Bounds } from '@/domain/forests/bounds';
+import { computeMinDistanceKm, getBoundsCenter, type Bounds } from '@/domain/forests/bounds';
 
 import { buildRegion, type BuildOptions, type BuiltRegion } from './buildRegion';
 import type { FeatureStream } from './collectParcels';
@@ -15,11 +15,12 @@ export interface ImportOptions extends BuildOptions {
 
 export interface ImportResult {
   report: ImportReport;
+  /** Bounds of the centroids. */
+  bounds: Bounds;
   outcome: PublishOutcome | 'dryRun';
 }
 
-/** Two versions of one region are expected to lie within this distance of each other. */
-const MAX_GAP_DEGREES = 0.2;
+const MAX_CENTER_DISTANCE_KM = 10;
 
 /** Imports `features` as one region. With a null `firestore` it only reports (a dry run). */
 export async function importForests(
@@ -30,12 +31,10 @@ export async function importForests(
   const spillFile = createSpillFile();
   try {
     const region = await buildRegion(features, options, spillFile);
-    if (!firestore) return { report: region.report, outcome: 'dryRun' };
+    const summary = { report: region.report, bounds: region.tiles.root.bounds };
+    if (!firestore) return { ...summary, outcome: 'dryRun' };
     if (options.isNameDerived) await assertSameLocation(firestore, region);
-    return {
-      report: region.report,
-      outcome: await publishRegion(firestore, region, options.onProgress),
-    };
+    return { ...summary, outcome: await publishRegion(firestore, region, options.onProgress) };
   } finally {
     spillFile.close();
   }
@@ -44,10 +43,7 @@ export async function importForests(
 /** Export tools give every download one name, which must not let one town replace another. */
 async function assertSameLocation(firestore: Firestore, region: BuiltRegion): Promise<void> {
   const previous = await findRegion(firestore, region.id);
-  if (
-    previous &&
-    measureGapDegrees(previous.root.bounds, region.tiles.root.bounds) > MAX_GAP_DEGREES
-  ) {
+  if (previous && !isSameLocation(previous.root.bounds, region.tiles.root.bounds)) {
     throw new Error(
       `Region "${previous.name}" already exists and covers a different area. ` +
         `Pass --region NAME to add this file under another name, or --region ${previous.id} to replace it.`,
@@ -55,11 +51,10 @@ async function assertSameLocation(firestore: Firestore, region: BuiltRegion): Pr
   }
 }
 
-function measureGapDegrees(first: Bounds, second: Bounds): number {
-  return Math.max(
-    first.south - second.north,
-    second.south - first.north,
-    first.west - second.east,
-    second.west - first.east,
+/** True for a region that grew or shrank, and false for an adjacent one. */
+function isSameLocation(first: Bounds, second: Bounds): boolean {
+  return (
+    computeMinDistanceKm(getBoundsCenter(first), second) <= MAX_CENTER_DISTANCE_KM ||
+    computeMinDistanceKm(getBoundsCenter(second), first) <= MAX_CENTER_DISTANCE_KM
   );
 }

@@ -1,19 +1,20 @@
 const SKIP_LABELS = {
   point: 'points',
   line: 'lines',
-  noGeometry: 'without geometry',
-  notForest: 'not forest',
+  noGeometry: 'features without geometry',
+  notForest: 'areas that are not forest',
   brokenRing: 'broken rings',
   brokenHole: 'broken holes (the forest is kept)',
-  outOfRange: 'with coordinates out of range',
-  oversized: 'wider than 10°',
+  outOfRange: 'areas with coordinates out of range',
+  oversized: 'areas wider than 10°',
   duplicate: 'duplicates',
-  tooSmall: 'too small (under --min-area)',
+  tooSmall: 'areas that are too small',
 };
 
 export type SkipReason = keyof typeof SKIP_LABELS;
 
 export interface ImportReport {
+  minAreaHa: number;
   featureCount: number;
   forestCount: number;
   totalAreaHa: number;
@@ -25,8 +26,9 @@ export interface ImportReport {
   credits: string[];
 }
 
-export function createImportReport(): ImportReport {
+export function createImportReport(minAreaHa: number): ImportReport {
   return {
+    minAreaHa,
     featureCount: 0,
     forestCount: 0,
     totalAreaHa: 0,
@@ -42,16 +44,18 @@ export function recordSkip(report: ImportReport, reason: SkipReason): void {
 }
 
 export function formatImportReport(report: ImportReport): string {
-  const skipLines = Object.entries(SKIP_LABELS).flatMap(([reason, label]) => {
-    const count = report.skipCounts[reason as SkipReason];
-    return count ? [`Skipped ${formatCount(count)} ${label}`] : [];
-  });
+  const counts = [
+    { label: 'Small parcels joined to a neighbour', count: report.joinedParcelCount },
+    { label: 'Large areas split along the grid', count: report.splitAreaCount },
+    ...Object.entries(SKIP_LABELS).map(([reason, label]) => ({
+      label: `Skipped ${label}`,
+      count: report.skipCounts[reason as SkipReason] ?? 0,
+    })),
+  ].filter(({ count }) => count > 0);
   return [
-    `Read ${formatCount(report.featureCount)} features`,
-    `Kept ${formatCount(report.forestCount)} forests, ${formatCount(report.totalAreaHa)} ha`,
-    `Joined ${formatCount(report.joinedParcelCount)} small parcels to a neighbour`,
-    `Split ${formatCount(report.splitAreaCount)} large areas along the grid`,
-    ...skipLines,
+    `Features read: ${formatCount(report.featureCount)}`,
+    `Forests kept: ${formatCount(report.forestCount)} of ${report.minAreaHa} ha or more (--min-area), ${formatCount(report.totalAreaHa)} ha in total`,
+    ...counts.map(({ label, count }) => `${label}: ${formatCount(count)}`),
     ...report.credits.map((credit) => `Credit: ${credit}`),
   ].join('\n');
 }

@@ -12,6 +12,7 @@ import {
   sortByAreaDescending,
   UNITS_PER_DEGREE,
   unitePolygons,
+  unpackPolygon,
   type Polygon,
 } from './geometry/polygon';
 import type { ForestAttributes } from './input/forestTags';
@@ -53,7 +54,9 @@ export function* joinParcels(
 
   function collectGroup(largestParcel: Parcel): ParcelGroup {
     const { attributes, bounds, polygonPointer } = spillFile.read<ParcelDetails>(largestParcel);
-    const members: GroupMember[] = [{ bounds, polygon: spillFile.read(polygonPointer) }];
+    const members: GroupMember[] = [
+      { bounds, polygon: unpackPolygon(spillFile.read(polygonPointer)) },
+    ];
     let areaHa = largestParcel.areaHa;
     groupedParcels.add(largestParcel);
     // Breadth-first search: the loop also visits the members that it appends.
@@ -62,7 +65,7 @@ export function* joinParcels(
         if (groupedParcels.has(parcel) || areaHa + parcel.areaHa > MAX_GROUP_AREA_HA) continue;
         const details = spillFile.read<ParcelDetails>(parcel);
         if (!isDeepStrictEqual(details.attributes, attributes)) continue;
-        const polygon = spillFile.read<Polygon>(details.polygonPointer);
+        const polygon = unpackPolygon(spillFile.read(details.polygonPointer));
         if (intersectPolygons(member.polygon, inflatePolygon(polygon)).length === 0) continue;
         members.push({ bounds: details.bounds, polygon });
         areaHa += parcel.areaHa;

@@ -2,7 +2,9 @@ import { join } from 'node:path';
 
 import { containsPoint } from '@/domain/forests/outline';
 import { MAX_REPLY_BYTES } from '@/domain/search/replyBudget';
-import { runForestCommand } from '@/test/support/forestCommand';
+import { importForests } from '@/scripts/forests/importForests';
+import { openFileSource } from '@/scripts/forests/input/fileSource';
+import { readFeatures } from '@/scripts/forests/input/readFeatures';
 import { measureReplyBytes, startSearchBackend } from '@/test/support/searchBackend';
 
 const describeWithRealData = process.env.REAL_DATA ? describe : describe.skip;
@@ -18,11 +20,8 @@ describeWithRealData.each([
   let response;
   beforeAll(async () => {
     const backend = await startSearchBackend();
-    await runForestCommand(
-      backend.firestore,
-      'import',
-      join(process.env.REAL_DATA, 'forests', fileName),
-    );
+    const source = await openFileSource(join(process.env.REAL_DATA, 'forests', fileName));
+    await importForests(backend.firestore, readFeatures(source), { regionName: fileName });
     response = await backend.searchNearest(origin, 100).finally(backend.upstream.stopServer);
   });
 

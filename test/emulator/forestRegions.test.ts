@@ -111,13 +111,19 @@ test('an import that keeps no forest changes nothing', async () => {
   expect(await searchNames()).toEqual(['Ash']);
 });
 
-test('a file of the same name from another area does not replace a region', async () => {
-  await importRegion('Export', [ASH]);
-  const options = { regionName: 'Export', isNameDerived: true };
-  await expect(
-    importForestFixtures(firestore, { lat: 52, lon: 13 }, [BIRCH], options),
-  ).rejects.toThrow('--region');
+test('a file of the same name from an adjacent area does not replace a region', async () => {
+  await importRegion('Export', [ASH, { northKm: 40 }]);
+  const adjacentForests = [{ northKm: 41 }, { northKm: 80 }];
+  await expect(importRegion('Export', adjacentForests, { isNameDerived: true })).rejects.toThrow(
+    '--region',
+  );
   expect(await searchNames()).toEqual(['Ash']);
+});
+
+test('a file of the same name that extends a region replaces it', async () => {
+  await importRegion('Export', [ASH]);
+  await importRegion('Export', [BIRCH, { northKm: 80 }], { isNameDerived: true });
+  expect(await searchNames()).toEqual(['Birch']);
 });
 
 test('a command stops when a later one takes over its region', async () => {

@@ -37,7 +37,7 @@ export function importForestFixtures(firestore, origin, forests = DEFAULT_FOREST
 }
 
 /** Streams the features of a disc of `woodCount` woods around `center`. */
-export function* generateLandscapeFeatures(center, woodCount, squareKmPerWood = 2) {
+function* generateLandscapeFeatures(center, woodCount, squareKmPerWood = 2) {
   for (const wood of generateWoods({ center, woodCount, squareKmPerWood }))
     yield createWoodFeature(wood);
 }

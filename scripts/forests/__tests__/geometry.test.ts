@@ -46,6 +46,18 @@ test.each([
   expect(report.skipCounts).toEqual({ [reason]: 1 });
 });
 
+test('a ring with a small self-intersection is repaired', async () => {
+  const [east, north] = NORTH_EAST;
+  const loop = [
+    [east, north + 0.0001],
+    [east + 0.0001, north],
+  ];
+  const feature = createForestFeature(1, [
+    [SOUTH_WEST, SOUTH_EAST, ...loop, NORTH_WEST, SOUTH_WEST],
+  ]);
+  expect((await buildTestRegion([feature])).forests[0].areaHa).toBeCloseTo(100, 0);
+});
+
 test('minAreaHa lowers the size limit', async () => {
   const feature = createForestFeature(1, [createRectangleRing(0, 0, 200, 100)]);
   expect((await buildTestRegion([feature], { minAreaHa: 1 })).forests).toMatchObject([

@@ -1,16 +1,14 @@
-import {
-  area,
-  areaPaths,
-  FillRule,
-  getBounds,
-  stripDuplicates,
-  union,
-  type Path64,
-} from 'clipper2-ts';
+import { area, areaPaths, getBounds, stripDuplicates, type Path64 } from 'clipper2-ts';
 
 import type { SkipReason } from '../importReport';
 import { isRecord } from '../input/jsonRecords';
-import { comparePoints, UNITS_PER_DEGREE, unitePolygons, type Polygon } from './polygon';
+import {
+  comparePoints,
+  getPolygonBounds,
+  UNITS_PER_DEGREE,
+  unitePolygons,
+  type Polygon,
+} from './polygon';
 
 type Position = [lon: number, lat: number];
 type SkipListener = (reason: SkipReason) => void;
@@ -43,24 +41,25 @@ export function getNonPolygonReason(geometry: unknown): SkipReason | null {
 
 function parsePolygon(rings: unknown, onSkip: SkipListener): Polygon[] {
   const [outerPositions, ...holePositions]: unknown[] = Array.isArray(rings) ? rings : [];
-  const outerRing = parseRing(outerPositions);
-  if (typeof outerRing === 'string') {
-    onSkip(outerRing);
+  const outerParts = parseRing(outerPositions);
+  if (typeof outerParts === 'string') {
+    onSkip(outerParts);
     return [];
   }
-  const polygon = [outerRing];
+  const referenceLon = getPolygonBounds(outerParts[0]).west;
+  const holes: Path64[] = [];
   for (const positions of holePositions) {
-    const hole = parseRing(positions, outerRing[0].x / UNITS_PER_DEGREE);
-    if (typeof hole === 'string') onSkip('brokenHole');
-    else polygon.push(hole.reverse());
+    const holeParts = parseRing(positions, referenceLon);
+    if (typeof holeParts === 'string') onSkip('brokenHole');
+    else holes.push(...holeParts.flat().map((ring) => ring.reverse()));
   }
-  const repaired = unitePolygons([polygon]);
-  if (repaired.length === 0) onSkip('brokenRing');
-  return repaired.map((part) => part.map(rotateToWesternmostVertex));
+  const parts = holes.length > 0 ? unitePolygons([...outerParts, holes]) : outerParts;
+  if (parts.length === 0) onSkip('brokenRing');
+  return parts.map((part) => part.map(rotateToWesternmostVertex));
 }
 
-/** Returns an open counter-clockwise ring, whichever winding and start vertex the source used. */
-function parseRing(coordinates: unknown, referenceLon?: number): Path64 | SkipReason {
+/** Returns the polygons that a ring encloses, whichever winding and start vertex the source used. */
+function parseRing(coordinates: unknown, referenceLon?: number): Polygon[] | SkipReason {
   const positions = Array.isArray(coordinates) ? coordinates.map(parsePosition) : [];
   if (positions.length < 4 || positions.some((position) => position.includes(NaN))) {
     return 'brokenRing';
@@ -75,9 +74,10 @@ function parseRing(coordinates: unknown, referenceLon?: number): Path64 | SkipRe
 
   const ring = stripDuplicates(points, true);
   const signedArea = area(ring);
-  const areaError = Math.abs(areaPaths(union([ring], FillRule.NonZero)) - Math.abs(signedArea));
-  if (areaError >= Math.abs(signedArea) * MAX_AREA_ERROR) return 'brokenRing';
-  return rotateToWesternmostVertex(signedArea > 0 ? ring : ring.reverse());
+  if (signedArea < 0) ring.reverse();
+  const parts = unitePolygons([[rotateToWesternmostVertex(ring)]]);
+  const areaError = Math.abs(areaPaths(parts.flat()) - Math.abs(signedArea));
+  return areaError < Math.abs(signedArea) * MAX_AREA_ERROR ? parts : 'brokenRing';
 }
 
 function parsePosition(value: unknown): Position {

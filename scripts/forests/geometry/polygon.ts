@@ -4,6 +4,7 @@ import {
   ClipType,
   FillRule,
   getBounds,
+  makePath,
   PolyTree64,
   type Path64,
   type Point64,
@@ -27,6 +28,19 @@ const SQUARE_METERS_PER_HECTARE = 10_000;
 
 export function convertToCoordinates({ x, y }: Point64): Coordinates {
   return { lat: y / UNITS_PER_DEGREE, lon: x / UNITS_PER_DEGREE };
+}
+
+/** Each ring as [x0, y0, x1, y1, …], which JSON writes and parses much faster than objects. */
+export function packPolygon(polygon: Polygon): number[][] {
+  return polygon.map((ring) => {
+    const values: number[] = [];
+    for (const { x, y } of ring) values.push(x, y);
+    return values;
+  });
+}
+
+export function unpackPolygon(rings: number[][]): Polygon {
+  return rings.map(makePath);
 }
 
 export function getPolygonBounds([outerRing]: Polygon): Bounds {

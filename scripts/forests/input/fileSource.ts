@@ -75,7 +75,7 @@ export async function openFileSource(
 ): Promise<JsonSource> {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats) throw new Error(`${path} does not exist.`);
-  if (!stats.isFile()) throw new Error(`${path} is not a file.`);
+  if (!stats.isFile()) throw new Error(`${path} is not a file. Import one file at a time.`);
   if (stats.size === 0) throw new Error(`${path} is empty. Download or export it again.`);
 
   const header = (await buffer(createReadStream(path, { end: SIGNATURE_BYTES }))).toString(
