@@ -8,6 +8,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single' },
   extra: { router: { sitemap: false } },
 };

@@ -9,7 +9,7 @@ export interface DevSettings {
   usesFakeVision: boolean;
 }
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- the runner writes this file at startup, after type checking
+// Not an import, because the runner writes this file at startup, after type checking.
 export const devSettings: DevSettings = require('./generated/settings.json');
 
 export const devClock: Clock = { getTime: () => Date.now() + devSettings.clockOffsetMs };

@@ -27,7 +27,8 @@ const PAGE_SIZE = 200;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 // The SDK's warning about a failed write holds the whole document, with its notes and location.
-setLogLevel('error');
+// Every failure also rejects its call, so nothing is lost with the log.
+setLogLevel('silent');
 
 export function encodeEntryDocument(
   userId: string,
