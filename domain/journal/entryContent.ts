@@ -80,7 +80,7 @@ export function pickEntryContent(source: EntryContent): EntryContent {
     lat: source.lat,
     lon: source.lon,
     forestId: source.forestId,
-    forestName: source.forestName,
+    forestName: source.forestName && removeLoneSurrogates(source.forestName),
     quantity: source.quantity || 0,
     notes: removeLoneSurrogates(source.notes),
     identificationId: source.identificationId,
