@@ -1,12 +1,12 @@
 import helplinesByCountry from './poisonCenters.json';
 
-export interface Helpline {
+interface Helpline {
   number: string;
   /** The page in which `number` was checked. */
   source: string;
 }
 
-export interface CountryHelplines {
+interface CountryHelplines {
   emergency: Helpline;
   poisonCenters: (Helpline & { name: string; hours?: string })[];
 }

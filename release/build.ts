@@ -3,9 +3,9 @@ import { join } from 'node:path';
 
 import { Command } from 'commander';
 
+import { buildContent } from '@/scripts/content/writeGeneratedContent';
 import { runCommand } from '@/scripts/shared/runCommand';
 
-import { buildContent } from './bundles/buildContent';
 import { buildFunctions, FUNCTIONS_DIRECTORY } from './bundles/buildFunctions';
 import { assertNoDevelopmentModules } from './bundles/bundleSources';
 import { exportApp } from './bundles/exportApp';

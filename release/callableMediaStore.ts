@@ -1,4 +1,5 @@
 import type { MediaStore } from '@/domain/media/mediaStore';
+import { JPEG_DATA_URI_PREFIX } from '@/domain/media/photoFormat';
 import { requireSignedInUserId } from '@/firebase/currentUser';
 import { getPhotoBase64, putPhoto, removePhoto } from '@/firebase/photos';
 
@@ -9,7 +10,7 @@ export function createCallableMediaStore(): MediaStore {
       await putPhoto(requireSignedInUserId(), path, bytes);
     },
     async url(path) {
-      return `data:image/jpeg;base64,${await getPhotoBase64(requireSignedInUserId(), path)}`;
+      return JPEG_DATA_URI_PREFIX + (await getPhotoBase64(requireSignedInUserId(), path));
     },
     async remove(path) {
       await removePhoto(requireSignedInUserId(), path);

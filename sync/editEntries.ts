@@ -5,7 +5,8 @@ import { MAX_ENTRY_PHOTOS } from '@/domain/journal/limits';
 import { applyLocalChange, type LocalChange } from '@/domain/journal/rowTransitions';
 import type { EntryContent, EntryInput, PhotoSource } from '@/domain/journal/types';
 import { getAccountFileKey } from '@/domain/media/photoFiles';
-import { createPhotoPath, isUuid } from '@/domain/media/photoPath';
+import { createPhotoPath } from '@/domain/media/photoPath';
+import { isUuid } from '@/domain/uuid';
 
 import type { JournalContext } from './journalContext';
 

@@ -10,7 +10,7 @@ import { createPhotoPrefetcher, type PhotoPrefetcher } from './photoPrefetch';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 
-export interface JournalOptions extends JournalServices {
+interface JournalOptions extends JournalServices {
   storage: KeyValueStorage;
   /** Prefix of this user's journal keys in `storage`. */
   keyPrefix: string;

@@ -1,7 +1,7 @@
 import type { ChangePage, EntryRevision } from '@/domain/journal/journalServer';
 import { mergeRemoteRevision, restoreCorruptRow } from '@/domain/journal/rowTransitions';
-import { isUuid } from '@/domain/media/photoPath';
 import { SECOND_MS } from '@/domain/time/clock';
+import { isUuid } from '@/domain/uuid';
 import type { JournalStore, RowUpdate } from '@/stores/journalStore';
 
 import type { JournalContext } from './journalContext';

@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 
 /** Logins for the Auth emulator. Two, so that switching accounts on one phone can be tried. */
-export const SAMPLE_ACCOUNTS = [
+const SAMPLE_ACCOUNTS = [
   { email: 'anna@example.com', password: 'chanterelle' },
   { email: 'ben@example.com', password: 'penny-bun' },
 ];

@@ -1,10 +1,10 @@
 import type { Feature, Polygon, Position } from 'geojson';
 
-import { hashIntegers, sampleNoise } from '@/dev/weather/noise';
+import { hashIntegers, sampleNoise } from '@/dev/noise';
 import type { ForestArea, ForestType } from '@/domain/forests/types';
 import {
   convertToRadians,
-  EARTH_RADIUS_KM,
+  KM_PER_LATITUDE_DEGREE,
   normalizeLongitude,
   type Coordinates,
 } from '@/domain/geo/coordinates';
@@ -18,13 +18,12 @@ export interface GeneratedWood extends Pick<
   center: Coordinates;
 }
 
-export interface LandscapeOptions {
+interface LandscapeOptions {
   center: Coordinates;
   woodCount: number;
   squareKmPerWood: number;
 }
 
-const KM_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const MIN_AREA_HA = 6;
 const TYPE_DISTRIBUTION = [
@@ -51,8 +50,8 @@ export function offsetCoordinates(
   eastKm: number,
   northKm: number,
 ): Coordinates {
-  const lat = origin.lat + northKm / KM_PER_DEGREE;
-  const lon = origin.lon + eastKm / (KM_PER_DEGREE * Math.cos(convertToRadians(lat)));
+  const lat = origin.lat + northKm / KM_PER_LATITUDE_DEGREE;
+  const lon = origin.lon + eastKm / (KM_PER_LATITUDE_DEGREE * Math.cos(convertToRadians(lat)));
   return { lat, lon: normalizeLongitude(lon) };
 }
 

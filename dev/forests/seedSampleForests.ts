@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { hashIntegers } from '@/dev/weather/noise';
+import { hashIntegers } from '@/dev/noise';
 import { computeDistanceKm } from '@/domain/geo/coordinates';
 import { importForests } from '@/scripts/forests/importForests';
 

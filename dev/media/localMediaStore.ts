@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 
 import type { MediaStore } from '@/domain/media/mediaStore';
 import { getAccountFileKey, type PhotoFiles } from '@/domain/media/photoFiles';
+import { JPEG_DATA_URI_PREFIX } from '@/domain/media/photoFormat';
 import { requireSignedInUserId } from '@/firebase/currentUser';
 import { getPhotoBase64, putPhoto, removePhoto } from '@/firebase/photos';
 
@@ -26,7 +27,7 @@ export function createLocalMediaStore(photoFiles: PhotoFiles): MediaStore {
       if (localUri) return localUri;
       const jpegBase64 = await getPhotoBase64(userId, path);
       await photoFiles.writeBytes(getMediaKey(userId, path), toByteArray(jpegBase64));
-      return `data:image/jpeg;base64,${jpegBase64}`;
+      return JPEG_DATA_URI_PREFIX + jpegBase64;
     },
     async remove(path) {
       const userId = requireSignedInUserId();

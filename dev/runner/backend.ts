@@ -8,7 +8,7 @@ import {
 } from '@/dev/endpoints';
 import { createFakeVisionServer } from '@/dev/vision/fakeVisionServer';
 import { createFakeWeatherServer } from '@/dev/weather/fakeWeatherServer';
-import { getFunctionsBuildOptions } from '@/release/functionsBundle';
+import { getFunctionsBuildOptions } from '@/release/bundles/functionsBuildOptions';
 
 import { startEmulators } from './emulators';
 import { listenOnLoopback } from './listen';
@@ -16,7 +16,7 @@ import { assertPortsFree, assertToolsInstalled } from './prerequisites';
 import { seedSampleData } from './seed';
 import { writeDevSettings } from './settingsFile';
 
-export interface BackendOptions {
+interface BackendOptions {
   /** Host at which the app reaches the emulators. */
   host?: string;
   persistData?: boolean;

@@ -1,6 +1,7 @@
 import { watch } from 'chokidar';
 
-import { writeGeneratedContent } from '@/scripts/content/writeGeneratedContent';
+import { SPECIES_DIRECTORY } from '@/scripts/content/compileCatalog';
+import { LOCALES_DIRECTORY, writeGeneratedContent } from '@/scripts/content/writeGeneratedContent';
 
 const DEBOUNCE_MS = 1000;
 
@@ -10,7 +11,7 @@ export function watchContent(): void {
   rebuildContent();
 
   let timer: ReturnType<typeof setTimeout> | undefined;
-  watch(['content/species', 'content/locales'], { ignoreInitial: true }).on('all', () => {
+  watch([SPECIES_DIRECTORY, LOCALES_DIRECTORY], { ignoreInitial: true }).on('all', () => {
     clearTimeout(timer);
     timer = setTimeout(rebuildContent, DEBOUNCE_MS);
   });

@@ -14,7 +14,7 @@ export const EMULATOR_LOG_FILE = 'emulators.log';
 /** The emulator starts one Node process per concurrent request; further requests queue. */
 const MAX_FUNCTION_WORKERS = 8;
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   bindHost: string;
   functionsDirectory: string;
   /** Imports the previous run's data and exports it on exit. */

@@ -1,12 +1,13 @@
-import { createHash } from 'node:crypto';
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import sharp from 'sharp';
 
+import { JPEG_DATA_URI_PREFIX } from '@/domain/media/photoFormat';
+import { computeHash } from '@/functions/shared/hash';
+
 import { findNearestScenario } from './scenarios';
 
-const JPEG_DATA_URI_PREFIX = 'data:image/jpeg;base64,';
 const REQUEST_COUNT_PATH = '/request-counts/';
 
 interface ChatRequest {
@@ -42,7 +43,7 @@ export function createFakeVisionServer(): Server {
   const requestCounts = new Map<string, number>();
 
   function incrementRequestCount(photo: Buffer): number {
-    const digest = createHash('sha256').update(photo).digest('hex');
+    const digest = computeHash(photo);
     const requestCount = (requestCounts.get(digest) ?? 0) + 1;
     requestCounts.set(digest, requestCount);
     return requestCount;

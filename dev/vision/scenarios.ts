@@ -1,6 +1,6 @@
-export type RgbColor = [red: number, green: number, blue: number];
+type RgbColor = [red: number, green: number, blue: number];
 
-export interface VisionScenario {
+interface VisionScenario {
   /** The scenario nearest to the first photo's mean colour answers the request. */
   color: RgbColor;
   content: string;

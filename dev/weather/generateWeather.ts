@@ -1,7 +1,6 @@
+import { hashIntegers, sampleNoise } from '@/dev/noise';
 import { convertToRadians, type Coordinates } from '@/domain/geo/coordinates';
 import { DAY_MS } from '@/domain/time/clock';
-
-import { hashIntegers, sampleNoise } from './noise';
 
 /** Selected for varied October scores around the sample woods. */
 const SEEDS = { wetness: 5991, elevation: 5992, front: 5993, airMass: 5994, shower: 5995 };
@@ -10,7 +9,7 @@ const DAYS_PER_YEAR = 365.2425;
 const WARMEST_NORTHERN_DAY = 200;
 const WARMEST_HOUR = 15;
 
-export interface GeneratedDay {
+interface GeneratedDay {
   precipMm: number;
   tempC: number;
   tempMinC: number;

@@ -15,7 +15,7 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 
 /** Removes what keyboards and pasting add: capitals, spaces, invisible characters and wrappers. */
-export function normalizeEmail(text: string): string {
+function normalizeEmail(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()

@@ -4,7 +4,7 @@ import type { JournalEntry } from '@/domain/journal/types';
 import { isInSeason } from '@/domain/scoring/season';
 import type { SeasonContext } from '@/domain/species/filters';
 import type { Species } from '@/domain/species/types';
-import { addDays } from '@/domain/time/localDate';
+import { addDays, getMonth } from '@/domain/time/localDate';
 
 import type { JournalAlert } from './types';
 
@@ -19,7 +19,7 @@ export function listSeasonAlerts(
 ): JournalAlert[] {
   const monthStartDate = moment.utc(date).format('YYYY-MM-01');
   const previousMonthDate = addDays(monthStartDate, -1);
-  const month = moment.utc(date).month() + 1;
+  const month = getMonth(date);
 
   return [...findSpeciesLatitudes(entries)].flatMap(([speciesId, foundLat]) => {
     const species = speciesById.get(speciesId);

@@ -4,7 +4,7 @@ import { getEntryLocation } from '@/domain/journal/entryLocation';
 import type { JournalEntry } from '@/domain/journal/types';
 
 /** Keeps the SVG quick to redraw on every fix. */
-export const MAX_NEARBY_FINDS = 300;
+const MAX_NEARBY_FINDS = 300;
 /** Includes finds at the forest's edge and those logged with a poor fix. */
 const MARGIN_KM = 0.3;
 

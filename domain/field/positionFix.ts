@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { MINUTE_MS } from '@/domain/time/clock';
 
-export const MAX_FIX_AGE_MS = MINUTE_MS;
+const MAX_FIX_AGE_MS = MINUTE_MS;
 export const MAX_GOOD_ACCURACY_METERS = 30;
 
 export interface PositionFix {
@@ -12,7 +12,7 @@ export interface PositionFix {
   timeMs: number;
 }
 
-export type FixQuality = 'good' | 'poor' | 'stale';
+type FixQuality = 'good' | 'poor' | 'stale';
 
 export function getFixQuality(fix: PositionFix, currentTimeMs: number): FixQuality {
   if (currentTimeMs - fix.timeMs > MAX_FIX_AGE_MS) return 'stale';

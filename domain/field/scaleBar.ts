@@ -1,7 +1,8 @@
+import { FEET_PER_MILE, KM_PER_MILE } from '@/domain/units/conversionFactors';
 import type { UnitSystem } from '@/domain/units/unitFormatter';
 
-const METERS_PER_FOOT = 0.3048;
-const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = KM_PER_MILE * 1000;
+const METERS_PER_FOOT = METERS_PER_MILE / FEET_PER_MILE;
 
 /** Ascending. Each is a round number in the unit that formatDistance prints it in. */
 const SCALE_LENGTHS_METERS: Record<UnitSystem, number[]> = {

@@ -4,7 +4,7 @@ import { projectToMeters } from '@/domain/geo/projection';
 
 export const MIN_VIEW_RADIUS_KM = 0.05;
 /** A point farther than this from the area is not fitted, since the forest would shrink to a dot. */
-export const MAX_FITTED_DISTANCE_KM = 5;
+const MAX_FITTED_DISTANCE_KM = 5;
 /** Room for a marker at the edge of the fitted area. */
 const PADDING_PIXELS = 22;
 
@@ -23,7 +23,7 @@ export interface Viewport extends Size {
   metersPerPixel: number;
 }
 
-export interface FieldScene {
+interface FieldScene {
   /** Empty when the forest's outline is not on the device. */
   outerRing: Coordinates[];
   position: Coordinates | null;

@@ -1,4 +1,5 @@
-import type { Bounds } from './bounds';
+import type { Bounds } from '@/domain/geo/bounds';
+
 import type { EncodedOutline, ForestArea, ForestType } from './types';
 
 export interface StoredForest extends Omit<ForestArea, 'outline'> {

@@ -3,10 +3,11 @@ export interface Coordinates {
   lon: number;
 }
 
-export const EARTH_RADIUS_KM = 6371.0088;
+const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_LATITUDE_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

@@ -1,5 +1,9 @@
-import { KM_PER_LATITUDE_DEGREE } from './bounds';
-import { convertToRadians, normalizeLongitude, type Coordinates } from './coordinates';
+import {
+  convertToRadians,
+  KM_PER_LATITUDE_DEGREE,
+  normalizeLongitude,
+  type Coordinates,
+} from './coordinates';
 
 const METERS_PER_LATITUDE_DEGREE = KM_PER_LATITUDE_DEGREE * 1000;
 

@@ -1,5 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
+import { JPEG_DATA_URI_PREFIX } from '@/domain/media/photoFormat';
+
 /** Has no location field, so that a report cannot reveal where the find was made. */
 export interface ExpertReport {
   language: string;
@@ -36,7 +38,7 @@ export function renderReportHtml(report: ExpertReport): string {
       ...lines.map((line) => renderElement('p', line)),
     ]),
     ...report.photos.map(
-      (bytes) => `<img alt="" src="data:image/jpeg;base64,${fromByteArray(bytes)}">`,
+      (bytes) => `<img alt="" src="${JPEG_DATA_URI_PREFIX}${fromByteArray(bytes)}">`,
     ),
     '</body></html>',
   ].join('\n');

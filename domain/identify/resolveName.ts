@@ -10,7 +10,7 @@ const PROSE_SEPARATOR = /["{}]| a /;
 const RELATED_SPECIES_PATTERN = /\b(cf|aff|nr|group|complex|agg|s\. ?l|sensu lato)\b/i;
 const OTHER_SPECIES_PATTERN = /look[- ]?alike|-like\b|\bmimic/i;
 
-export interface ResolvedName {
+interface ResolvedName {
   /** The taxon to display; null when the text matches nothing and is not a scientific name. */
   taxon: Taxon | null;
   /** Every hazardous taxon that the text mentions. */

@@ -13,7 +13,7 @@ import {
   type Taxon,
 } from './types';
 
-export type SafetyPolicy = (answer: ModelAnswer) => IdentificationResult;
+type SafetyPolicy = (answer: ModelAnswer) => IdentificationResult;
 
 /** Keeps the first item of each name, with the worst hazard of all items of that name. */
 function mergeDuplicates<T extends Taxon>(taxa: T[]): T[] {

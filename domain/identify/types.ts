@@ -3,7 +3,7 @@ export const MAX_CANDIDATES = 3;
 export const MIN_CONFIDENCE = 0.3;
 
 /** Untrusted model output. `latinName` can hold any text. */
-export interface ModelCandidate {
+interface ModelCandidate {
   latinName: string;
   confidence: number;
   poisonous: boolean;

@@ -1,4 +1,4 @@
-import { isUuid } from '@/domain/media/photoPath';
+import { isUuid } from '@/domain/uuid';
 
 import { isEntryContent, isPhotoPathList } from './entryContent';
 import type { EntryRevision } from './journalServer';

@@ -1,4 +1,4 @@
-export type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
+type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one at a time, in order. A rejection reaches only the caller of that task. */
 export function createTaskQueue(): EnqueueTask {

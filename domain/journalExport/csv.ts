@@ -30,6 +30,6 @@ export function encodeCsv(
       id: entry.id,
     };
   });
-  const quotes = (value: unknown) => typeof value === 'string';
-  return BYTE_ORDER_MARK + unparse(rows, { quotes, escapeFormulae: FORMULA_PATTERN });
+  const isText = (value: unknown) => typeof value === 'string';
+  return BYTE_ORDER_MARK + unparse(rows, { quotes: isText, escapeFormulae: FORMULA_PATTERN });
 }

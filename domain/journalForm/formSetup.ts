@@ -1,6 +1,6 @@
 import type { JournalEntry } from '@/domain/journal/types';
-import { isUuid } from '@/domain/media/photoPath';
 import { MINUTE_MS } from '@/domain/time/clock';
+import { isUuid } from '@/domain/uuid';
 
 import { applyDraft, type EntryDraft } from './drafts';
 import { resolveFormTime, type FormTime } from './formTime';

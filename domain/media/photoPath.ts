@@ -1,4 +1,6 @@
-export type PhotoKind = 'journal' | 'identify';
+import { UUID_SOURCE } from '@/domain/uuid';
+
+type PhotoKind = 'journal' | 'identify';
 
 export interface PhotoPathParts {
   kind: PhotoKind;
@@ -9,13 +11,7 @@ export interface PhotoPathParts {
 
 export const MAX_PHOTO_BYTES = 1_500_000;
 
-const UUID_SOURCE = '[0-9a-fA-F]{8}(?:-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
-const UUID_PATTERN = new RegExp(`^${UUID_SOURCE}$`);
 const PATH_PATTERN = new RegExp(`^(journal|identify)/(${UUID_SOURCE})/(${UUID_SOURCE})\\.jpg$`);
-
-export function isUuid(value: unknown): value is string {
-  return typeof value === 'string' && UUID_PATTERN.test(value);
-}
 
 /** `parentId` and `photoId` are UUIDs. */
 export function createPhotoPath(kind: PhotoKind, parentId: string, photoId: string): string {

@@ -36,10 +36,10 @@ export function pickBadgeResults<Result extends LocatedResult>(
   const picked: Result[] = [];
   for (const result of rankedResults) {
     if (picked.length === MAX_BADGE_COUNT) break;
-    const isClear = picked.every(
+    const hasMinSpacing = picked.every(
       ({ forest }) => computeDistanceKm(forest.centroid, result.forest.centroid) >= minSpacingKm,
     );
-    if (isClear) picked.push(result);
+    if (hasMinSpacing) picked.push(result);
   }
   return picked;
 }

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/domain/batches';
 import { listResultDates } from '@/domain/planning/resultDates';
 import { assessDates, findBestDay, type DayAssessment } from '@/domain/scoring/week';
 import type { Species } from '@/domain/species/types';
@@ -57,10 +58,10 @@ export async function buildForestForecasts(
   signal: AbortSignal,
 ): Promise<ForestForecast[] | null> {
   const forecasts: ForestForecast[] = [];
-  for (const saved of savedForests) {
-    if (forecasts.length % FORESTS_PER_BATCH === 0) await yieldToEventLoop();
+  for (const batch of splitIntoBatches(savedForests, FORESTS_PER_BATCH)) {
+    await yieldToEventLoop();
     if (signal.aborted) return null;
-    forecasts.push(buildForestForecast(saved, context));
+    forecasts.push(...batch.map((saved) => buildForestForecast(saved, context)));
   }
   return forecasts.sort((a, b) => compareBestFirst(a.speciesForecasts[0], b.speciesForecasts[0]));
 }

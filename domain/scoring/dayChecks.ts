@@ -8,7 +8,7 @@ import { readWindow } from './conditions';
 export type RangeCheck =
   { status: 'within' | 'below' | 'above'; value: number } | { status: 'unknown'; value: null };
 
-export interface DayChecks {
+interface DayChecks {
   /** The sum over `rainWindowDays` before the date, as in the score. */
   rain: RangeCheck;
   /** The date's own mean. */

@@ -7,7 +7,7 @@ import type { CellWeather } from '@/domain/weather/types';
 import { assessForest, measureCell, type CellMeasurement } from './assessment';
 import type { Assessment } from './types';
 
-export interface RankableForest {
+interface RankableForest {
   centroid: Coordinates;
   forestType: ForestType | null;
   distanceKm: number;
@@ -33,10 +33,14 @@ export function rankForests<Forest extends RankableForest>(
     return { forest, ...assessForest(requirements, forest.forestType, measurement) };
   });
   return rankedForests.sort(
-    (a, b) => getSortScore(b) - getSortScore(a) || a.forest.distanceKm - b.forest.distanceKm,
+    (a, b) => compareByScore(a, b) || a.forest.distanceKm - b.forest.distanceKm,
   );
 }
 
-function getSortScore({ score }: Assessment): number {
-  return score?.total ?? -1;
+/** Sorts the highest total first, and a missing score last. */
+export function compareByScore(
+  first: Pick<Assessment, 'score'>,
+  second: Pick<Assessment, 'score'>,
+): number {
+  return (second.score?.total ?? -1) - (first.score?.total ?? -1);
 }

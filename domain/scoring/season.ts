@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { getMonth } from '@/domain/time/localDate';
 
 /** `seasonMonths` are northern; south of the equator they shift by six. Sorted ascending. */
 export function getLocalSeasonMonths(seasonMonths: number[], lat: number): number[] {
@@ -7,6 +7,5 @@ export function getLocalSeasonMonths(seasonMonths: number[], lat: number): numbe
 }
 
 export function isInSeason(seasonMonths: number[], date: string, lat: number): boolean {
-  const month = moment.utc(Date.parse(date)).month() + 1;
-  return getLocalSeasonMonths(seasonMonths, lat).includes(month);
+  return getLocalSeasonMonths(seasonMonths, lat).includes(getMonth(date));
 }

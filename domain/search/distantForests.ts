@@ -1,5 +1,5 @@
-import { getBoundsCenter, type Bounds } from '@/domain/forests/bounds';
 import type { ForestDataset, ForestSummary } from '@/domain/forests/tiles';
+import { getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
 import {
   computeBearingDegrees,
   computeDistanceKm,
@@ -21,14 +21,14 @@ interface Annulus {
   outerKm: number;
 }
 
-interface Option<T> {
+interface Candidate<T> {
   value: T;
   position: Coordinates;
   suitability: number;
 }
 
 /** Limits both the leaf tiles that are read and the weather cells that the candidates need. */
-export const MAX_DISTANT_CANDIDATES = 40;
+const MAX_DISTANT_CANDIDATES = 40;
 /** Five distance bands in eight compass directions make one zone per candidate. */
 const DISTANCE_BAND_COUNT = 5;
 
@@ -46,7 +46,7 @@ export async function findDistantCandidates(
   if (nearest.length < MAX_SEARCH_RESULTS) return [];
   const annulus = { origin, innerKm: nearest[nearest.length - 1].distanceKm, outerKm: radiusKm };
 
-  const tileOptions = (await listLeafTiles(dataset, annulus)).map((tile) => ({
+  const tileCandidates = (await listLeafTiles(dataset, annulus)).map((tile) => ({
     value: tile,
     position: getBoundsCenter(tile.reference.bounds),
     suitability: Math.max(
@@ -54,9 +54,13 @@ export async function findDistantCandidates(
       ...tile.reference.largestForests.map((summary) => rateSuitability(requirements, summary)),
     ),
   }));
-  const { matches } = await expandTiles(dataset, selectAcrossZones(tileOptions, annulus), origin);
+  const { matches } = await expandTiles(
+    dataset,
+    selectAcrossZones(tileCandidates, annulus),
+    origin,
+  );
 
-  const forestOptions = selectDistinctForests([...nearest, ...matches])
+  const forestCandidates = selectDistinctForests([...nearest, ...matches])
     .filter(
       ({ forest, distanceKm }) =>
         !forest.access && distanceKm > annulus.innerKm && distanceKm <= radiusKm,
@@ -66,7 +70,7 @@ export async function findDistantCandidates(
       position: match.forest.centroid,
       suitability: rateSuitability(requirements, match.forest),
     }));
-  return selectAcrossZones(forestOptions, annulus);
+  return selectAcrossZones(forestCandidates, annulus);
 }
 
 /** 0 for an unsuitable type. A partial type match needs four times the area of a full one. */
@@ -102,11 +106,11 @@ function extendsBeyondInnerRadius(bounds: Bounds, { origin, innerKm }: Annulus):
   );
 }
 
-/** Takes the most suitable option of every zone, then the second of every zone, and so on. */
-function selectAcrossZones<T>(options: Option<T>[], annulus: Annulus): T[] {
+/** Takes the most suitable candidate of every zone, then the second of every zone, and so on. */
+function selectAcrossZones<T>(candidates: Candidate<T>[], annulus: Annulus): T[] {
   const countsByZone = new Map<string, number>();
-  return options
-    .filter((option) => option.suitability > 0)
+  return candidates
+    .filter((candidate) => candidate.suitability > 0)
     .sort((first, second) => second.suitability - first.suitability)
     .map(({ value, position }) => {
       const zoneKey = getZoneKey(position, annulus);

@@ -1,5 +1,5 @@
 import { containsPoint } from '@/domain/forests/outline';
-import { computeDistanceKm, convertToRadians, EARTH_RADIUS_KM } from '@/domain/geo/coordinates';
+import { computeDistanceKm, KM_PER_LATITUDE_DEGREE } from '@/domain/geo/coordinates';
 
 import type { ForestMatch } from './tileTraversal';
 
@@ -30,8 +30,7 @@ function compareByDistance(first: ForestMatch, second: ForestMatch): number {
 function isSupersededBy(match: ForestMatch, other: ForestMatch): boolean {
   if (match.region === other.region) return false;
   const { id, centroid } = match.forest;
-  const latGapKm =
-    convertToRadians(Math.abs(centroid.lat - other.forest.centroid.lat)) * EARTH_RADIUS_KM;
+  const latGapKm = Math.abs(centroid.lat - other.forest.centroid.lat) * KM_PER_LATITUDE_DEGREE;
   if (latGapKm > MAX_DUPLICATE_DISTANCE_KM || comparePrecedence(other, match) <= 0) return false;
 
   const gapKm = computeDistanceKm(centroid, other.forest.centroid);

@@ -4,7 +4,7 @@ import type { Coordinates } from '@/domain/geo/coordinates';
 import { MAX_DUPLICATE_DISTANCE_KM, selectDistinctForests } from './distinctForests';
 import { expandTiles, listRootTiles, type ForestMatch, type PendingTile } from './tileTraversal';
 
-export interface NearestForestsQuery {
+interface NearestForestsQuery {
   origin: Coordinates;
   radiusKm: number;
   limit: number;

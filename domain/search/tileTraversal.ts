@@ -1,10 +1,10 @@
-import { computeMinDistanceKm } from '@/domain/forests/bounds';
 import type {
   ForestDataset,
   ForestRegion,
   StoredForest,
   TileReference,
 } from '@/domain/forests/tiles';
+import { computeMinDistanceKm } from '@/domain/geo/bounds';
 import { computeDistanceKm, type Coordinates } from '@/domain/geo/coordinates';
 
 export interface PendingTile {

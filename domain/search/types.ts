@@ -35,7 +35,7 @@ export interface ScoredForestList {
   credits: string[];
 }
 
-export interface NearestCoverage {
+interface NearestCoverage {
   regionName: string;
   /** A search from this origin returns forests. */
   origin: Coordinates;

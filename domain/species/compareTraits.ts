@@ -12,10 +12,10 @@ const TRAIT_READERS = {
     `stemSurface.${stemSurface === 'fibrous' ? 'smooth' : stemSurface}` as const,
 };
 
-export type Trait = keyof typeof TRAIT_READERS;
-export type TraitValue = ReturnType<(typeof TRAIT_READERS)[Trait]>;
+type Trait = keyof typeof TRAIT_READERS;
+type TraitValue = ReturnType<(typeof TRAIT_READERS)[Trait]>;
 
-export interface TraitComparison {
+interface TraitComparison {
   trait: Trait;
   firstValue: TraitValue;
   secondValue: TraitValue;

@@ -1,18 +1,18 @@
+import { MM_PER_INCH } from '@/domain/units/conversionFactors';
 import type { UnitFormatter } from '@/domain/units/unitFormatter';
 
-const MM_PER_INCH = 25.4;
 const MM_PER_UNIT: Record<string, number> = { mm: 1, cm: 10 };
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const SEPARATOR = String.raw`\s?(?:[–×-]|to|bis)\s?`;
-const METRIC_LENGTH = new RegExp(
+const METRIC_LENGTH_PATTERN = new RegExp(
   String.raw`(${NUMBER}(?:${SEPARATOR}${NUMBER})*)\s?(cm|mm)\b`,
   'g',
 );
 
 /** Rewrites lengths such as "5–12 cm" or "3 mm" in `text` as rounded inches. */
 export function convertLengthsToInches(text: string, { formatNumber }: UnitFormatter): string {
-  return text.replace(METRIC_LENGTH, (_match, values: string, unit: string) => {
+  return text.replace(METRIC_LENGTH_PATTERN, (_match, values: string, unit: string) => {
     const inchValues = values.replace(new RegExp(NUMBER, 'g'), (value) => {
       const inches = (Number(value.replace(',', '.')) * MM_PER_UNIT[unit]) / MM_PER_INCH;
       return formatNumber(roundInches(inches), 2);

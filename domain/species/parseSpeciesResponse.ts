@@ -1,5 +1,6 @@
 import { array, number, object, string } from 'yup';
 
+import { splitIntoBatches } from '@/domain/batches';
 import { yieldToEventLoop } from '@/domain/time/eventLoop';
 
 import { drawingTraitsSchema } from './drawingTraits';
@@ -14,6 +15,8 @@ import {
 } from './speciesSchema';
 import { findTextProblems } from './textRules';
 import type { Species, SpeciesCatalog } from './types';
+
+const SPECIES_PER_BATCH = 10;
 
 const textSchema = object({
   commonName: proseSchema,
@@ -84,11 +87,10 @@ async function validateSpeciesList(entries: unknown[]): Promise<Species[]> {
 
 /** Yields to the event loop between batches, so that validation does not block touch input. */
 async function validateInBatches(entries: unknown[]): Promise<Species[]> {
-  const batchSize = 10;
   const species: Species[] = [];
-  for (const entry of entries) {
-    species.push(speciesSchema.validateSync(entry, { strict: true }));
-    if (species.length % batchSize === 0) await yieldToEventLoop();
+  for (const batch of splitIntoBatches(entries, SPECIES_PER_BATCH)) {
+    species.push(...batch.map((entry) => speciesSchema.validateSync(entry, { strict: true })));
+    await yieldToEventLoop();
   }
   return species;
 }

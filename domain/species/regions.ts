@@ -1,13 +1,7 @@
+import { isWithinBounds, type Bounds } from '@/domain/geo/bounds';
 import type { Coordinates } from '@/domain/geo/coordinates';
 
 import type { Region, Species } from './types';
-
-interface Bounds {
-  south: number;
-  north: number;
-  west: number;
-  east: number;
-}
 
 /** Adjacent boxes overlap on purpose: a species' range has no sharp border. */
 const REGION_BOUNDS: Record<Region, Bounds> = {
@@ -20,9 +14,6 @@ const REGION_BOUNDS: Record<Region, Bounds> = {
   southernHemisphere: { south: -90, north: 0, west: -180, east: 180 },
 };
 
-export function occursAt(species: Pick<Species, 'regions'>, { lat, lon }: Coordinates): boolean {
-  return species.regions.some((region) => {
-    const { south, north, west, east } = REGION_BOUNDS[region];
-    return lat >= south && lat <= north && lon >= west && lon <= east;
-  });
+export function occursAt(species: Pick<Species, 'regions'>, point: Coordinates): boolean {
+  return species.regions.some((region) => isWithinBounds(point, REGION_BOUNDS[region]));
 }

@@ -16,7 +16,7 @@ interface IndexedName extends SearchTerm {
   name: string;
 }
 
-export interface SpeciesMatch {
+interface SpeciesMatch {
   species: Species;
   /** The name that matched best; null for an empty query. */
   matchedName: string | null;

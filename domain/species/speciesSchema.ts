@@ -1,12 +1,12 @@
 import { array, boolean, lazy, number, object, ref, string, type ISchema } from 'yup';
 
 import { FOREST_TYPES } from '@/domain/forests/types';
+import { HISTORY_DAYS } from '@/domain/weather/limits';
 
 import { isDangerous } from './edibility';
 import { CAUTIONS, EDIBILITIES, HOST_TREES, REGIONS, UNDERSIDES } from './types';
 
 const MAX_TEXT_LENGTH = 2000;
-const MAX_RAIN_WINDOW_DAYS = 30;
 
 export const proseSchema = string()
   .required()
@@ -60,7 +60,7 @@ export const speciesRecordSchema = object({
       message: '${path} must be false for a toxic or deadly species',
       test: (isSupported, { parent }) => !(isSupported && isDangerous(parent)),
     }),
-  rainWindowDays: number().required().integer().min(1).max(MAX_RAIN_WINDOW_DAYS),
+  rainWindowDays: number().required().integer().min(1).max(HISTORY_DAYS),
   minRainMm: number().required().positive().max(1000),
   tempMinC: number().required().min(-20),
   tempMaxC: number().required().max(45).moreThan(ref('tempMinC'), '${path} must exceed tempMinC'),

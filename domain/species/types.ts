@@ -50,7 +50,7 @@ export const HOST_TREES = [
   'willow',
   'yew',
 ] as const;
-export type HostTree = (typeof HOST_TREES)[number];
+type HostTree = (typeof HOST_TREES)[number];
 
 export interface SpeciesRequirements {
   /** Northern-hemisphere months, 1-12. */

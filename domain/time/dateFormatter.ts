@@ -1,7 +1,7 @@
 import moment, { type MomentInput } from 'moment';
 
 /** moment format strings, supplied by each language's translations. */
-export interface DatePatterns {
+interface DatePatterns {
   time: string;
   shortDate: string;
   weekdayAndDate: string;

@@ -5,6 +5,11 @@ export function getLocalDate(timeMs: number, utcOffsetSeconds: number): string {
   return new Date(timeMs + utcOffsetSeconds * SECOND_MS).toISOString().slice(0, 10);
 }
 
+/** Returns 1-12. */
+export function getMonth(date: string): number {
+  return new Date(date).getUTCMonth() + 1;
+}
+
 export function addDays(date: string, dayCount: number): string {
   return getLocalDate(Date.parse(date) + dayCount * DAY_MS, 0);
 }

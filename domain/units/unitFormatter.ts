@@ -1,12 +1,9 @@
 import type { Coordinates } from '@/domain/geo/coordinates';
 
+import { ACRES_PER_HECTARE, FEET_PER_MILE, KM_PER_MILE, MM_PER_INCH } from './conversionFactors';
+
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
-
-const MM_PER_INCH = 25.4;
-const KM_PER_MILE = 1.609344;
-const FEET_PER_MILE = 5280;
-const ACRES_PER_HECTARE = 2.47105381;
 
 export type UnitFormatter = ReturnType<typeof createUnitFormatter>;
 

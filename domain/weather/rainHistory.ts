@@ -6,7 +6,7 @@ import type { CellWeather, DailyWeather } from './types';
 
 const RAIN_HISTORY_DAYS = 14;
 
-export interface RainHistory {
+interface RainHistory {
   /** Oldest first. */
   days: DailyWeather[];
   /** Null when a day has no value. */

@@ -1,4 +1,4 @@
-export interface CurrentWeather {
+interface CurrentWeather {
   tempC: number | null;
   humidityPct: number | null;
   precipMm: number | null;

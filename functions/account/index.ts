@@ -5,7 +5,8 @@ import { DAY_MS } from '@/domain/time/clock';
 import { removeAllPhotoBytes } from '@/functions/photos/photoStorage';
 import type { ServerServices } from '@/functions/services';
 import { defineCallable } from '@/functions/shared/defineCallable';
-import { getDeletionMarker, requireAuth } from '@/functions/shared/requireUser';
+import { getDeletionMarker } from '@/functions/shared/deletionMarker';
+import { requireAuth } from '@/functions/shared/requireUser';
 
 const MARKER_VERSION = 1;
 /** Longer than the one-hour lifetime of an ID token. */

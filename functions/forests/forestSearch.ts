@@ -2,6 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { ForestDataset } from '@/domain/forests/tiles';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { compareByScore } from '@/domain/scoring/rankForests';
 import { findDistantCandidates } from '@/domain/search/distantForests';
 import { findNearestForests } from '@/domain/search/nearestForests';
 import {
@@ -26,7 +27,7 @@ import {
   roundToMeters,
 } from './scoredForestList';
 
-export interface ForestSearch {
+interface ForestSearch {
   searchNearest(request: SearchRequest, caller: Caller): Promise<EncodedReply<SearchResponse>>;
   searchDistant(request: SearchRequest, caller: Caller): Promise<EncodedReply<ScoredForestList>>;
 }
@@ -74,8 +75,7 @@ export function createForestSearch(services: ServerServices): ForestSearch {
       const bestMatches = rankMatches(candidates, input)
         .sort(
           (first, second) =>
-            (second.score?.total ?? -1) - (first.score?.total ?? -1) ||
-            second.match.forest.areaHa - first.match.forest.areaHa,
+            compareByScore(first, second) || second.match.forest.areaHa - first.match.forest.areaHa,
         )
         .slice(0, MAX_DISTANT_RESULTS)
         .map(({ match }) => match);

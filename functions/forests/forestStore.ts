@@ -1,6 +1,7 @@
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import type { ForestDataset, ForestTile } from '@/domain/forests/tiles';
+import { evictLeastRecent, setMostRecent } from '@/functions/shared/lruMap';
 
 import {
   FOREST_TILE_COLLECTION,
@@ -9,7 +10,7 @@ import {
   type ForestTileDocument,
 } from './forestDocuments';
 
-export interface ForestStore {
+interface ForestStore {
   /** Runs `query` against the regions that are published at the time of the call. */
   runQuery<T>(query: (dataset: ForestDataset) => Promise<T>): Promise<T>;
 }
@@ -21,7 +22,7 @@ class MissingTileError extends Error {}
 
 /** Tiles are immutable and cached in memory. The catalog is read for every query. */
 export function createForestStore(firestore: Firestore): ForestStore {
-  // Insertion order is least recently used first. Promises let concurrent searches share a read.
+  // Promises let concurrent searches share a read.
   const cachedTiles = new Map<string, Promise<ForestTile>>();
 
   function fetchTiles(tileIds: string[]): void {
@@ -36,8 +37,7 @@ export function createForestStore(firestore: Firestore): ForestStore {
 
   function getCachedTile(tileId: string): Promise<ForestTile> {
     const tile = cachedTiles.get(tileId)!;
-    cachedTiles.delete(tileId);
-    cachedTiles.set(tileId, tile);
+    setMostRecent(cachedTiles, tileId, tile);
     return tile;
   }
 
@@ -45,10 +45,7 @@ export function createForestStore(firestore: Firestore): ForestStore {
     const missingIds = tileIds.filter((tileId) => !cachedTiles.has(tileId));
     if (missingIds.length > 0) fetchTiles(missingIds);
     const tiles = tileIds.map(getCachedTile);
-    for (const tileId of cachedTiles.keys()) {
-      if (cachedTiles.size <= MAX_CACHED_TILES) break;
-      cachedTiles.delete(tileId);
-    }
+    evictLeastRecent(cachedTiles, MAX_CACHED_TILES);
     return Promise.all(tiles);
   }
 

@@ -13,7 +13,7 @@ import type { Species } from '@/domain/species/types';
 import { getCellKey } from '@/domain/weather/cell';
 import type { WeatherCells } from '@/domain/weather/types';
 
-export interface ScoringInput {
+interface ScoringInput {
   species: Species;
   origin: Coordinates;
   weather: WeatherCells;

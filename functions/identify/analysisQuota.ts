@@ -1,7 +1,7 @@
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 
 import { DAY_MS } from '@/domain/time/clock';
-import type { ServerServices } from '@/functions/services';
+import type { ServerServices, Settings } from '@/functions/services';
 import { identifyCaller } from '@/functions/shared/caller';
 import { openQuota } from '@/functions/shared/quota';
 import { getNumberSetting } from '@/functions/shared/settings';
@@ -10,14 +10,19 @@ const DEFAULT_USER_LIMIT = 50;
 /** Anyone can register more accounts, so only a total bounds the operator's bill. */
 const DEFAULT_TOTAL_LIMIT = 10_000;
 
+export function getAnalysisLimits(settings: Settings): { userLimit: number; totalLimit: number } {
+  return {
+    userLimit: getNumberSetting(settings, 'VISION_USER_DAILY_LIMIT', DEFAULT_USER_LIMIT),
+    totalLimit: getNumberSetting(settings, 'VISION_DAILY_LIMIT', DEFAULT_TOTAL_LIMIT),
+  };
+}
+
 /** Charges one model request to the caller's and the total allowance for the current UTC day. */
 export async function consumeAnalysisQuota(
   services: ServerServices,
   request: CallableRequest,
 ): Promise<void> {
-  const { settings } = services;
-  const userLimit = getNumberSetting(settings, 'VISION_USER_DAILY_LIMIT', DEFAULT_USER_LIMIT);
-  const totalLimit = getNumberSetting(settings, 'VISION_DAILY_LIMIT', DEFAULT_TOTAL_LIMIT);
+  const { userLimit, totalLimit } = getAnalysisLimits(services.settings);
   const quota = openQuota(services, [
     { key: `vision_${identifyCaller(request).id}`, limit: userLimit, windowMs: DAY_MS },
     { key: 'vision_total', limit: totalLimit, windowMs: DAY_MS },

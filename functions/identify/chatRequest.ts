@@ -1,3 +1,5 @@
+import { JPEG_DATA_URI_PREFIX } from '@/domain/media/photoFormat';
+
 const ANSWER_JSON_SCHEMA = {
   type: 'object',
   additionalProperties: false,
@@ -34,7 +36,7 @@ Reply with only a JSON object that follows this schema: ${JSON.stringify(ANSWER_
 export function createChatRequest(model: string, photos: Uint8Array[]) {
   const imageParts = photos.map((bytes) => ({
     type: 'image_url',
-    image_url: { url: `data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}` },
+    image_url: { url: JPEG_DATA_URI_PREFIX + Buffer.from(bytes).toString('base64') },
   }));
   return {
     model,

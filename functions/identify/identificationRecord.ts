@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import type { DocumentReference } from 'firebase-admin/firestore';
@@ -7,7 +6,8 @@ import { HttpsError } from 'firebase-functions/https';
 import type { IdentificationResult, IdentificationStatus } from '@/domain/identify/types';
 import { SECOND_MS } from '@/domain/time/clock';
 import type { ServerServices } from '@/functions/services';
-import { createDeletedAccountError, getDeletionMarker } from '@/functions/shared/requireUser';
+import { createDeletedAccountError, getDeletionMarker } from '@/functions/shared/deletionMarker';
+import { computeHash } from '@/functions/shared/hash';
 
 import { MODEL_TIMEOUT_MS } from './visionModel';
 
@@ -29,13 +29,10 @@ interface IdentificationRecord extends IdentificationResult {
 
 type RecordIdentity = Pick<IdentificationRecord, 'id' | 'userId' | 'photoPaths'>;
 
-function computeDigest(content: string | Uint8Array): string {
-  return createHash('sha256').update(content).digest('hex');
-}
-
 /** Returns a version 8 UUID that depends only on `inputs`, in any order. */
 export function computeIdentificationId(inputs: (string | Uint8Array)[]): string {
-  const digest = computeDigest(inputs.map(computeDigest).sort().join(''));
+  const inputHashes = inputs.map((input) => computeHash(input));
+  const digest = computeHash(inputHashes.sort().join(''));
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 

@@ -3,12 +3,9 @@ import { object, string } from 'yup';
 
 import type { ServerServices } from '@/functions/services';
 import { defineCallable } from '@/functions/shared/defineCallable';
+import { createDeletedAccountError, isAccountDeleted } from '@/functions/shared/deletionMarker';
 import { parseRequest } from '@/functions/shared/parseRequest';
-import {
-  createDeletedAccountError,
-  isAccountDeleted,
-  requireUser,
-} from '@/functions/shared/requireUser';
+import { requireUser } from '@/functions/shared/requireUser';
 
 import { decodeJpeg } from './decodeJpeg';
 import { readPhoto, removePhoto, requirePhotoPath, writePhoto } from './photoStorage';

@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { parsePhotoPath, type PhotoPathParts } from '@/domain/media/photoPath';
 import { DAY_MS } from '@/domain/time/clock';
-import type { ServerServices } from '@/functions/services';
+import type { ServerServices, Settings } from '@/functions/services';
 import { getNumberSetting } from '@/functions/shared/settings';
 
 const PHOTO_RECORD_VERSION = 1;
@@ -39,8 +39,12 @@ function getPhotoRecord(services: ServerServices, userId: string, path: string):
   return getPhotoRecords(services, userId).doc(path.replaceAll('/', '_'));
 }
 
+export function getPhotoQuota(settings: Settings): number {
+  return getNumberSetting(settings, 'PHOTO_QUOTA', DEFAULT_PHOTO_QUOTA);
+}
+
 async function requireFreeQuota(services: ServerServices, userId: string): Promise<void> {
-  const quota = getNumberSetting(services.settings, 'PHOTO_QUOTA', DEFAULT_PHOTO_QUOTA);
+  const quota = getPhotoQuota(services.settings);
   const { count } = (await getPhotoRecords(services, userId).count().get()).data();
   if (count >= quota) {
     throw new HttpsError('resource-exhausted', `The account has reached PHOTO_QUOTA=${quota}`);

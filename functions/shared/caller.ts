@@ -1,7 +1,8 @@
-import { createHash } from 'node:crypto';
 import { isIPv6 } from 'node:net';
 
 import type { CallableRequest } from 'firebase-functions/https';
+
+import { computeHash } from './hash';
 
 export interface Caller {
   /** Hash of the uid or of the guest's network address; valid as a document id. */
@@ -14,7 +15,7 @@ export function identifyCaller(request: Pick<CallableRequest, 'auth' | 'rawReque
     ? `user:${request.auth.uid}`
     : `guest:${getSubscriberPrefix(getClientAddress(request.rawRequest))}`;
   return {
-    id: createHash('sha256').update(identity).digest('hex').slice(0, 32),
+    id: computeHash(identity, 32),
     isSignedIn: Boolean(request.auth),
   };
 }

@@ -2,6 +2,8 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { Settings } from '@/functions/services';
 
+import { isHttpUrl } from './httpUrl';
+
 export function getOptionalSetting(settings: Settings, name: string): string | undefined {
   return settings[name]?.trim() || undefined;
 }
@@ -17,7 +19,7 @@ export function getRequiredSetting(settings: Settings, name: string): string {
 /** Appends `path` to the base URL in setting `name`, with or without a trailing slash. */
 export function getEndpointUrl(settings: Settings, name: string, path: string): URL {
   const baseUrl = getRequiredSetting(settings, name).replace(/\/+$/, '');
-  if (!/^https?:\/\//i.test(baseUrl) || !URL.canParse(baseUrl)) {
+  if (!isHttpUrl(baseUrl)) {
     throw new HttpsError('failed-precondition', `Server setting ${name} must be an http(s) URL`);
   }
   return new URL(baseUrl + path);

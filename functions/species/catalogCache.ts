@@ -3,7 +3,7 @@ import type { SpeciesCatalog } from '@/domain/species/types';
 
 import { readCatalog, readManifest, type CatalogServices } from './catalogStorage';
 
-export interface CatalogCache {
+interface CatalogCache {
   /** Resolves to the newer of the published and the bundled catalogue. */
   getCatalog(): Promise<SpeciesCatalog>;
 }

@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import type { Species, SpeciesCatalog } from '@/domain/species/types';
 import type { ServerServices } from '@/functions/services';
+import { computeHash } from '@/functions/shared/hash';
 
 const MANIFEST_PATH = 'speciesCatalog/current';
 const FORMAT_VERSION = 1;
@@ -10,15 +11,11 @@ const FORMAT_VERSION = 1;
 export type CatalogServices = Pick<ServerServices, 'firestore' | 'blobStore' | 'clock'>;
 
 /** Points at the blob that holds the species list, which can exceed one Firestore document. */
-export interface CatalogManifest {
+interface CatalogManifest {
   formatVersion: number;
   version: number;
   contentHash: string;
   blobKey: string;
-}
-
-export function computeHash(content: string | Uint8Array): string {
-  return createHash('sha256').update(content).digest('hex').slice(0, 32);
 }
 
 export async function readManifest({ firestore }: CatalogServices) {
@@ -46,7 +43,7 @@ export async function writeCatalog(
 ): Promise<{ version: number; isChanged: boolean }> {
   const { firestore, blobStore, clock } = services;
   const json = JSON.stringify(catalog.species);
-  const contentHash = computeHash(json);
+  const contentHash = computeHash(json, 32);
   const published = await readManifest(services);
   if (published?.contentHash === contentHash && published.version > catalog.version) {
     return { version: published.version, isChanged: false };

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { splitIntoBatches } from '@/domain/batches';
 import { SECOND_MS, type Clock } from '@/domain/time/clock';
 import { getCellCenter } from '@/domain/weather/cell';
 import { FORECAST_DAYS, HISTORY_DAYS } from '@/domain/weather/limits';
@@ -41,8 +42,7 @@ export async function fetchCells(
   const signal = AbortSignal.timeout(endpoint.timeoutMs);
   const cells = new Map<string, CellWeather | null>();
   try {
-    for (let offset = 0; offset < cellKeys.length; offset += MAX_LOCATIONS_PER_REQUEST) {
-      const batchKeys = cellKeys.slice(offset, offset + MAX_LOCATIONS_PER_REQUEST);
+    for (const batchKeys of splitIntoBatches(cellKeys, MAX_LOCATIONS_PER_REQUEST)) {
       const forecasts = await requestForecasts(endpoint, batchKeys, signal);
       const fetchedAt = new Date(clock.getTime()).toISOString();
       // Matched by index: the response holds the model's grid coordinates, not the requested ones.

@@ -2,12 +2,13 @@ import { isFresh } from '@/domain/weather/freshness';
 import type { CellWeather, WeatherCells } from '@/domain/weather/types';
 import type { ServerServices } from '@/functions/services';
 import type { Caller } from '@/functions/shared/caller';
+import { evictLeastRecent, setMostRecent } from '@/functions/shared/lruMap';
 
 import { loadCells, type LoadedCell } from './loadCells';
 
 const MAX_MEMORY_CELLS = 5000;
 
-export interface WeatherCache {
+interface WeatherCache {
   /** When a quota permits only some of `cellKeys`, the first ones are refreshed. */
   getCells(cellKeys: string[], caller: Caller): Promise<WeatherCells>;
 }
@@ -18,13 +19,8 @@ export function createWeatherCache(services: ServerServices): WeatherCache {
   const pendingLoads = new Map<string, Promise<LoadedCell[]>>();
 
   function storeInMemory(weather: CellWeather): void {
-    // A Map iterates in insertion order, so reinserting keeps the oldest entry first.
-    memoryCells.delete(weather.cellKey);
-    memoryCells.set(weather.cellKey, weather);
-    if (memoryCells.size > MAX_MEMORY_CELLS) {
-      const [oldestKey] = memoryCells.keys();
-      memoryCells.delete(oldestKey);
-    }
+    setMostRecent(memoryCells, weather.cellKey, weather);
+    evictLeastRecent(memoryCells, MAX_MEMORY_CELLS);
   }
 
   async function startLoad(cellKeys: string[], caller: Caller): Promise<LoadedCell[]> {

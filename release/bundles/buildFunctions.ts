@@ -1,7 +1,8 @@
 import { build } from 'esbuild';
 
 import type { Settings } from '@/functions/services';
-import { getFunctionsBuildOptions } from '@/release/functionsBundle';
+
+import { getFunctionsBuildOptions } from './functionsBuildOptions';
 
 export const FUNCTIONS_DIRECTORY = 'release/functions';
 export const FUNCTIONS_ENTRY = `${FUNCTIONS_DIRECTORY}/index.ts`;

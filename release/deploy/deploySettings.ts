@@ -2,16 +2,16 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 
+import { getAnalysisLimits } from '@/functions/identify/analysisQuota';
 import { getVisionConfig } from '@/functions/identify/visionModel';
+import { getPhotoQuota } from '@/functions/photos/photoStorage';
 import type { Settings } from '@/functions/services';
-import { getNumberSetting } from '@/functions/shared/settings';
 import { getWeatherEndpoint } from '@/functions/weather/openMeteo';
 import { listWeatherQuotaRules } from '@/functions/weather/weatherQuota';
 import { parseSecretSettings, SECRET_NAMES } from '@/release/functions/secretSettings';
 import { assertSettingsPresent } from '@/release/requiredSettings';
 
 const REQUIRED_SETTINGS = ['WEATHER_URL', 'VISION_URL', 'VISION_MODEL'];
-const LIMIT_SETTINGS = ['VISION_USER_DAILY_LIMIT', 'VISION_DAILY_LIMIT', 'PHOTO_QUOTA'];
 
 /** Reads the dotenv files that the Firebase CLI deploys to `projectId`, and validates them. */
 export function loadDeploySettings(functionsDirectory: string, projectId: string): Settings {
@@ -47,5 +47,6 @@ function assertValidValues(settings: Settings): void {
   getWeatherEndpoint(settings);
   getVisionConfig(settings);
   listWeatherQuotaRules(settings, { id: 'predeploy', isSignedIn: false });
-  for (const name of LIMIT_SETTINGS) getNumberSetting(settings, name, 0);
+  getAnalysisLimits(settings);
+  getPhotoQuota(settings);
 }

@@ -1,7 +1,7 @@
 import { Command, Option } from 'commander';
 
-import { buildContent } from '@/release/bundles/buildContent';
 import { buildFunctions, FUNCTIONS_DIRECTORY } from '@/release/bundles/buildFunctions';
+import { buildContent } from '@/scripts/content/writeGeneratedContent';
 import { runCommand } from '@/scripts/shared/runCommand';
 
 import { loadDeploySettings } from './deploySettings';

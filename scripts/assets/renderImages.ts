@@ -1,4 +1,3 @@
-// Regenerates assets/images from the logo paths: npx tsx scripts/assets/renderImages.ts
 import path from 'node:path';
 
 import { Command } from 'commander';
@@ -42,7 +41,6 @@ const IMAGES: ImageSpec[] = [
   },
   { name: 'splash', sizePx: 1024, logoScale: 0.8, ...LIGHT_COLORS },
   { name: 'splash-dark', sizePx: 1024, logoScale: 0.8, ...DARK_COLORS },
-  { name: 'favicon', sizePx: 48, logoScale: 0.9, ...LIGHT_COLORS, background: SKY },
 ];
 
 function buildSvg({ sizePx, logoScale, ink, amber }: ImageSpec): string {
@@ -64,7 +62,9 @@ async function renderImage(spec: ImageSpec): Promise<void> {
 }
 
 runCommand(
-  new Command().description('Renders the app icons and splash images.').action(async () => {
-    await Promise.all(IMAGES.map(renderImage));
-  }),
+  new Command('assets:render')
+    .description('Renders the app icons and splash images.')
+    .action(async () => {
+      await Promise.all(IMAGES.map(renderImage));
+    }),
 );

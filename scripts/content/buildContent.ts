@@ -1,7 +1,11 @@
-import { writeGeneratedContent } from './writeGeneratedContent';
+import { Command } from 'commander';
 
-const problems = writeGeneratedContent();
-if (problems.length > 0) {
-  console.error(problems.join('\n'));
-  process.exitCode = 1;
-}
+import { runCommand } from '@/scripts/shared/runCommand';
+
+import { buildContent } from './writeGeneratedContent';
+
+runCommand(
+  new Command('content:build')
+    .description('Compile the species records and the translations into content/generated.')
+    .action(buildContent),
+);

@@ -10,7 +10,7 @@ import { ContentError, readYamlFile } from '@/scripts/species/readYamlFile';
 /** Relative to the project root, where npm runs every script. */
 export const SPECIES_DIRECTORY = 'content/species';
 
-const SPECIES_ID = /^[a-z]+(-[a-z]+)+$/;
+const SPECIES_ID_PATTERN = /^[a-z]+(-[a-z]+)+$/;
 
 const catalogFileSchema = object({
   revisedAt: string().required().datetime({ allowOffset: true }),
@@ -27,7 +27,7 @@ export function readSpeciesDirectory(speciesDirectory: string): {
   const problems: string[] = [];
 
   for (const id of ids) {
-    if (!SPECIES_ID.test(id)) {
+    if (!SPECIES_ID_PATTERN.test(id)) {
       problems.push(`${id}: directory name must be an id such as "boletus-edulis"`);
       continue;
     }

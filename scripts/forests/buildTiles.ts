@@ -1,4 +1,3 @@
-import { getBoundsCenter, getPointBounds, mergeBounds } from '@/domain/forests/bounds';
 import type {
   ForestSummary,
   ForestTile,
@@ -6,10 +5,11 @@ import type {
   TileReference,
 } from '@/domain/forests/tiles';
 import { FOREST_TYPES } from '@/domain/forests/types';
+import { getBoundsCenter, getPointBounds, mergeBounds } from '@/domain/geo/bounds';
 import { convertToRadians, type Coordinates } from '@/domain/geo/coordinates';
+import { computeHash } from '@/functions/shared/hash';
 
 import type { ImportContext } from './collectParcels';
-import { computeHash } from './computeHash';
 import type { SpillPointer } from './spillFile';
 
 /** A forest or a tile reference in the spill file. Flat, because every entry stays in memory. */

@@ -1,6 +1,6 @@
-import { getBoundsCenter, isWithinBounds, type Bounds } from '@/domain/forests/bounds';
+import { getBoundsCenter, isWithinBounds, type Bounds } from '@/domain/geo/bounds';
+import { computeHash } from '@/functions/shared/hash';
 
-import { computeHash } from './computeHash';
 import { getNonPolygonReason, parsePolygons } from './geometry/parsePolygons';
 import {
   getPolygonBounds,
@@ -11,7 +11,6 @@ import {
 } from './geometry/polygon';
 import { splitAlongGrid } from './geometry/splitAlongGrid';
 import { recordSkip, type ImportReport } from './importReport';
-import { OGR_COMMAND } from './input/fileSource';
 import {
   findForestCredit,
   getForestAttributes,
@@ -20,6 +19,7 @@ import {
 } from './input/forestTags';
 import type { SourceFeature } from './input/readFeatures';
 import { getSourceId } from './input/sourceId';
+import { OGR_COMMAND } from './input/unsupportedFormats';
 import type { SpillFile, SpillPointer } from './spillFile';
 
 export type FeatureStream = AsyncIterable<SourceFeature> | Iterable<SourceFeature>;

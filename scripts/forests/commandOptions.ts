@@ -1,17 +1,13 @@
-import { InvalidArgumentError, Option } from 'commander';
+import { InvalidArgumentError } from 'commander';
 
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { coordinatesSchema } from '@/domain/geo/coordinatesSchema';
 
 import { MAX_OVERPASS_RADIUS_KM } from './input/overpassSource';
 
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 /** Above this, the limit would drop whole grid pieces of a large forest at high latitudes. */
 const MAX_MIN_AREA_HA = 500;
-
-export function createProjectOption(): Option {
-  return new Option('--project <id>', 'Firebase project (default: the running emulator)');
-}
 
 /** Accepts "49.41,8.69", "49.41, 8.69" and "49.41 8.69". */
 export function parseCenter(text: string): Coordinates {
@@ -49,5 +45,5 @@ export function parseMinAreaHa(text: string): number {
 /** Returns NaN for anything but a decimal number. Web pages often print the minus sign as U+2212. */
 function parseDecimal(text: string): number {
   const normalized = text.trim().replace('−', '-');
-  return DECIMAL.test(normalized) ? Number(normalized) : NaN;
+  return DECIMAL_PATTERN.test(normalized) ? Number(normalized) : NaN;
 }

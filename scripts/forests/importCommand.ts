@@ -1,13 +1,14 @@
 import { Command } from 'commander';
 
-import type { Bounds } from '@/domain/forests/bounds';
+import type { Bounds } from '@/domain/geo/bounds';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { DEFAULT_RADIUS_KM } from '@/domain/search/types';
-import { connectFirestore, isEmulatorProject } from '@/scripts/shared/connectFirestore';
+import { connectFirestore } from '@/scripts/shared/connectFirestore';
+import { createProjectOption, isEmulatorProject } from '@/scripts/shared/projectOption';
 import { runCommand } from '@/scripts/shared/runCommand';
 
 import { DEFAULT_MIN_AREA_HA } from './buildRegion';
-import { createProjectOption, parseCenter, parseMinAreaHa, parseRadiusKm } from './commandOptions';
+import { parseCenter, parseMinAreaHa, parseRadiusKm } from './commandOptions';
 import { importForests, type ImportResult } from './importForests';
 import { formatImportReport } from './importReport';
 import { deriveRegionName, openFileSource } from './input/fileSource';
@@ -24,7 +25,7 @@ interface CommandOptions {
   minArea: number;
   credit?: string;
   dryRun?: boolean;
-  project?: string;
+  project: string;
 }
 
 interface Input {
@@ -54,7 +55,7 @@ function formatExtent({ south, west, north, east }: Bounds): string {
 function formatOutcome(
   outcome: ImportResult['outcome'],
   regionName: string,
-  projectId?: string,
+  projectId: string,
 ): string {
   if (outcome === 'dryRun') return `Dry run: nothing was written for region "${regionName}"`;
   const target = isEmulatorProject(projectId) ? 'the emulator' : `project ${projectId}`;

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { computeMinDistanceKm, getBoundsCenter, type Bounds } from '@/domain/forests/bounds';
+import { computeMinDistanceKm, getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
 
 import { buildRegion, type BuildOptions, type BuiltRegion } from './buildRegion';
 import type { FeatureStream } from './collectParcels';
@@ -8,7 +8,7 @@ import type { ImportReport } from './importReport';
 import { createSpillFile } from './spillFile';
 import { findRegion, publishRegion, type PublishOutcome } from './storage/regionCatalog';
 
-export interface ImportOptions extends BuildOptions {
+interface ImportOptions extends BuildOptions {
   /** True when `regionName` comes from the file name rather than from the editor. */
   isNameDerived?: boolean;
 }

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { EndType, inflatePaths, JoinType } from 'clipper2-ts';
 import Flatbush from 'flatbush';
 
-import type { Bounds } from '@/domain/forests/bounds';
+import type { Bounds } from '@/domain/geo/bounds';
 
 import { MAX_PARCEL_AREA_HA, type Parcel, type ParcelDetails } from './collectParcels';
 import {
@@ -18,7 +18,7 @@ import {
 import type { ForestAttributes } from './input/forestTags';
 import type { SpillFile } from './spillFile';
 
-export interface ParcelGroup {
+interface ParcelGroup {
   /** The id of the largest parcel. */
   id: string;
   attributes: ForestAttributes;

@@ -2,13 +2,13 @@ import { Command } from 'commander';
 
 import { readRegions } from '@/functions/forests/forestDocuments';
 import { connectFirestore } from '@/scripts/shared/connectFirestore';
+import { createProjectOption } from '@/scripts/shared/projectOption';
 import { runCommand } from '@/scripts/shared/runCommand';
 
-import { createProjectOption } from './commandOptions';
 import { formatCount } from './importReport';
 import { listLeasedRegionIds } from './storage/regionLease';
 
-async function printRegions({ project }: { project?: string }): Promise<void> {
+async function printRegions({ project }: { project: string }): Promise<void> {
   const firestore = await connectFirestore(project);
   const regions = await readRegions(firestore);
   regions.sort((first, second) => first.id.localeCompare(second.id));

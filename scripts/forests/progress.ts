@@ -1,6 +1,6 @@
 import { Presets, SingleBar } from 'cli-progress';
 
-export type ImportPhase = 'Reading' | 'Joining' | 'Writing';
+type ImportPhase = 'Reading' | 'Joining' | 'Writing';
 export type ProgressListener = (phase: ImportPhase, completed: number, total: number) => void;
 
 /** Draws one bar per phase on stderr, and nothing when stderr is not a terminal. */

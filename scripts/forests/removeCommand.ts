@@ -1,12 +1,12 @@
 import { Command } from 'commander';
 
 import { connectFirestore } from '@/scripts/shared/connectFirestore';
+import { createProjectOption } from '@/scripts/shared/projectOption';
 import { runCommand } from '@/scripts/shared/runCommand';
 
-import { createProjectOption } from './commandOptions';
 import { removeRegion } from './storage/regionCatalog';
 
-async function runRemoval(regionName: string, { project }: { project?: string }): Promise<void> {
+async function runRemoval(regionName: string, { project }: { project: string }): Promise<void> {
   await removeRegion(await connectFirestore(project), regionName);
   console.log(`Removed region "${regionName}"`);
 }

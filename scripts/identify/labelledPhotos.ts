@@ -14,7 +14,7 @@ export interface LabelledPhoto {
 }
 
 /** Reads "amanita phalloides" from "amanita-phalloides-2.jpg" or "amanita_phalloides (2).JPG". */
-export function parseLabel(fileName: string): string {
+function parseLabel(fileName: string): string {
   return path
     .parse(fileName)
     .name.replace(/[^\p{L}]+/gu, ' ')

@@ -1,15 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
-const EMULATOR_PROJECT_ID = 'demo-afterrain';
+import { EMULATOR_PROJECT_ID, isEmulatorProject } from './projectOption';
+
 const EMULATOR_HOST = '127.0.0.1:8080';
 
-/** Firebase reserves the `demo-` prefix for projects that exist only in the emulator. */
-export function isEmulatorProject(projectId = EMULATOR_PROJECT_ID): boolean {
-  return projectId.startsWith('demo-');
-}
-
-/** Connects to `projectId` with the editor's credentials, or to the emulator when it is omitted. */
+/** Connects to `projectId` with the editor's credentials, or to the emulator for a `demo-` id. */
 export async function connectFirestore(projectId = EMULATOR_PROJECT_ID): Promise<Firestore> {
   if (isEmulatorProject(projectId)) {
     process.env.FIRESTORE_EMULATOR_HOST = EMULATOR_HOST;

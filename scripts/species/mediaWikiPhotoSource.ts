@@ -16,14 +16,17 @@ interface ImageInfoResponse {
   query?: { pages?: { imageinfo?: { thumburl?: string }[] }[] };
 }
 
-interface Options {
+interface MediaWikiOptions {
   /** The editor's e-mail address or URL, which Wikimedia requires in the User-Agent. */
   contact: string;
-  waitMs?: (durationMs: number) => Promise<unknown>;
+  sleep?: (durationMs: number) => Promise<unknown>;
 }
 
 /** Downloads each photo from the MediaWiki file page in its `sourceUrl`, one request at a time. */
-export function createMediaWikiPhotoSource({ contact, waitMs = setTimeout }: Options): PhotoSource {
+export function createMediaWikiPhotoSource({
+  contact,
+  sleep = setTimeout,
+}: MediaWikiOptions): PhotoSource {
   if (!/^[\x21-\x7e]+$/.test(contact)) {
     throw new Error('--contact must be an ASCII e-mail address or URL without spaces');
   }
@@ -31,7 +34,7 @@ export function createMediaWikiPhotoSource({ contact, waitMs = setTimeout }: Opt
 
   async function sendRequest(url: URL): Promise<Response> {
     for (let attemptCount = 1; ; attemptCount += 1) {
-      await waitMs(REQUEST_INTERVAL_MS);
+      await sleep(REQUEST_INTERVAL_MS);
       const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
       const response = await fetch(url, { headers, signal });
       if (response.ok) return response;
@@ -40,7 +43,7 @@ export function createMediaWikiPhotoSource({ contact, waitMs = setTimeout }: Opt
         throw new Error(`${url.host} responded with HTTP ${response.status}`);
       }
       const retryAfterMs = Number(response.headers.get('Retry-After')) * SECOND_MS;
-      await waitMs(retryAfterMs || DEFAULT_RETRY_AFTER_MS);
+      await sleep(retryAfterMs || DEFAULT_RETRY_AFTER_MS);
     }
   }
 

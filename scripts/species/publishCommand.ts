@@ -5,7 +5,8 @@ import type { BlobStore } from '@/domain/media/blobStore';
 import { httpUrlSchema } from '@/domain/species/speciesSchema';
 import { systemClock } from '@/domain/time/clock';
 import { compileCatalog, SPECIES_DIRECTORY } from '@/scripts/content/compileCatalog';
-import { connectFirestore, isEmulatorProject } from '@/scripts/shared/connectFirestore';
+import { connectFirestore } from '@/scripts/shared/connectFirestore';
+import { createProjectOption, isEmulatorProject } from '@/scripts/shared/projectOption';
 
 import { createMediaWikiPhotoSource } from './mediaWikiPhotoSource';
 import { createDirectoryPhotoSource, type PhotoSource } from './photoSource';
@@ -24,7 +25,7 @@ interface CommandOptions {
 export function createPublishCommand(createBlobStore: (firestore: Firestore) => BlobStore) {
   return new Command('species:publish')
     .description('Validate the species records and publish them as a new catalogue version.')
-    .option('--project <id>', 'Firebase project; a demo- id is the emulator', 'demo-afterrain')
+    .addOption(createProjectOption())
     .option('--functions-url <url>', 'base URL of the functions; required for a real project')
     .option('--records <directory>', 'directory of the species records', SPECIES_DIRECTORY)
     .option('--photos <directory>', 'copy the cited photos from this directory')

@@ -5,7 +5,7 @@ import { writeCatalog, type CatalogServices } from '@/functions/species/catalogS
 import type { PhotoSource } from './photoSource';
 import { readPhotoIndex, storePhotos, type PhotoIndex } from './storePhotos';
 
-export interface PublishOptions {
+interface PublishOptions {
   /** Base URL of the project's functions, which `imageUrls` point at. */
   functionsUrl: string;
   includeUnconfirmedCredits: boolean;

@@ -1,6 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { isUtf8 } from 'node:buffer';
+import { existsSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
+
 import { parseDocument } from 'yaml';
 import { ValidationError, type Schema } from 'yup';
 

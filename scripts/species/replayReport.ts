@@ -4,7 +4,7 @@ import { replaySpecies, type Hemisphere, type ReplayResult } from './replaySpeci
 import type { WeatherStation } from './replayWeather';
 
 /** Whole percentages keyed by species id, then by station name. Null when no day has a score. */
-export type ReplayReport = Record<string, Record<string, number | null>>;
+type ReplayReport = Record<string, Record<string, number | null>>;
 
 /** Reports the share of season days that are Favourable for each searchable species. */
 export function createReplayReport(

@@ -1,6 +1,8 @@
+import { splitIntoBatches } from '@/domain/batches';
 import { PHOTO_SIZES } from '@/domain/species/photoUrl';
 import type { PhotoCredit } from '@/domain/species/types';
-import { computeHash, type CatalogServices } from '@/functions/species/catalogStorage';
+import { computeHash } from '@/functions/shared/hash';
+import type { CatalogServices } from '@/functions/species/catalogStorage';
 import { getSpeciesPhotoKey } from '@/functions/species/speciesPhoto';
 
 import type { PhotoSource } from './photoSource';
@@ -25,14 +27,14 @@ export async function storePhotos(
   onPhotoStored?: (credit: PhotoCredit) => void,
 ): Promise<void> {
   const index = await readPhotoIndex(services);
-  const queue = credits.filter(
+  const pendingCredits = credits.filter(
     ({ sourceUrl }) => !(source.skipsStoredPhotos && index.has(sourceUrl)),
   );
 
   async function copyPhoto(credit: PhotoCredit): Promise<void> {
     try {
       const original = await source.readPhoto(credit);
-      const photoId = computeHash(original);
+      const photoId = computeHash(original, 32);
       if (index.get(credit.sourceUrl) === photoId) return;
       await writePhoto(services, credit.sourceUrl, photoId, original);
       onPhotoStored?.(credit);
@@ -41,8 +43,8 @@ export async function storePhotos(
     }
   }
 
-  while (queue.length > 0) {
-    await Promise.all(queue.splice(0, source.concurrency).map(copyPhoto));
+  for (const batch of splitIntoBatches(pendingCredits, source.concurrency)) {
+    await Promise.all(batch.map(copyPhoto));
   }
 }
 
@@ -57,6 +59,6 @@ async function writePhoto(
   }
   await firestore
     .collection(INDEX_COLLECTION)
-    .doc(computeHash(sourceUrl))
+    .doc(computeHash(sourceUrl, 32))
     .set({ formatVersion: FORMAT_VERSION, sourceUrl, photoId });
 }

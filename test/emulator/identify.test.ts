@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { doc, getDoc, setLogLevel, updateDoc } from 'firebase/firestore/lite';
 
-import { createPhotoPath, isUuid } from '@/domain/media/photoPath';
+import { isUuid } from '@/domain/uuid';
 import { createGuestClient, createSignedInClient } from '@/test/support/emulatorClient';
+import { createRandomPhotoPath } from '@/test/support/jpegFactory';
 import { createScenarioPhoto, getModelRequestCount } from '@/test/support/vision';
 
 let owner;
@@ -13,7 +12,7 @@ let photoKeys;
 let response;
 
 function createPhotoKey() {
-  return createPhotoPath('identify', randomUUID(), randomUUID());
+  return createRandomPhotoPath('identify');
 }
 
 function getRecordReference(client) {

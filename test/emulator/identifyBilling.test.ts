@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
-import { createPhotoPath } from '@/domain/media/photoPath';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/clock';
 import { createIdentifyHandler } from '@/functions/identify/identifyHandler';
 import { writePhoto } from '@/functions/photos/photoStorage';
 import { createIsolatedServices } from '@/test/support/emulatorServices';
+import { createRandomPhotoPath } from '@/test/support/jpegFactory';
 import { startVisionStub } from '@/test/support/vision';
 
 let stub;
@@ -23,7 +22,7 @@ afterEach(() => stub.close());
 
 /** Uploads `content` under a new key and identifies it. */
 async function identifyPhoto(content, uid = userId) {
-  const photoKey = createPhotoPath('identify', randomUUID(), randomUUID());
+  const photoKey = createRandomPhotoPath('identify');
   await writePhoto(services, uid, photoKey, Buffer.from(content));
   return createIdentifyHandler(services)({ auth: { uid }, data: { photoKeys: [photoKey] } });
 }

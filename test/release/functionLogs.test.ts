@@ -1,9 +1,10 @@
-import { once } from 'node:events';
+import { createServer } from 'node:http';
 
 import express from 'express';
 
 import { bundledCatalog } from '@/content/catalog';
 import { FAKE_VISION_SETTINGS, FAKE_WEATHER_SETTINGS, LOOPBACK_HOST } from '@/dev/endpoints';
+import { listenOnLoopback } from '@/dev/runner/listen';
 import { systemClock } from '@/domain/time/clock';
 import { createFunctions } from '@/functions';
 import { createSignedInClient } from '@/test/support/emulatorClient';
@@ -47,17 +48,18 @@ const REQUEST_DATA = {
 };
 
 let server;
+let stopServer;
 let idToken;
 
 beforeAll(async () => {
   const app = express().use(express.json());
   for (const name of callableNames) app.post(`/${name}`, functions[name]);
-  server = app.listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
+  server = createServer(app);
+  stopServer = await listenOnLoopback(server, 0);
   idToken = await (await createSignedInClient()).auth.currentUser.getIdToken();
 });
 
-afterAll(() => server.close().closeAllConnections());
+afterAll(() => stopServer());
 
 function getLogText() {
   const mockedMethods = Object.values(console).filter(jest.isMockFunction);

@@ -1,8 +1,8 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { LOOPBACK_HOST } from '@/dev/endpoints';
+import { listenOnLoopback } from '@/dev/runner/listen';
 import { buildTestRegion, createRectangleRing, TEST_ORIGIN } from '@/test/support/forestDataset';
 
 import { openOverpassSource } from '../input/overpassSource';
@@ -13,14 +13,17 @@ const elements = [{ type: 'way', id: 7, tags: { natural: 'wood' }, geometry }];
 
 let requests;
 let pendingHandlers;
+let stopServer;
 const server = createServer(async (request, response) => {
   const query = new URLSearchParams(await text(request)).get('data');
   requests.push({ method: request.method, userAgent: request.headers['user-agent'], query });
   pendingHandlers.shift()(response);
 });
 
-beforeAll(() => once(server.listen(0, LOOPBACK_HOST), 'listening'));
-afterAll(() => server.close().closeAllConnections());
+beforeAll(async () => {
+  stopServer = await listenOnLoopback(server, 0);
+});
+afterAll(() => stopServer());
 
 const sendForests = (response) => response.end(JSON.stringify({ elements }));
 const sendRateLimit = (response) => response.writeHead(429, { 'retry-after': '0' }).end();

@@ -9,7 +9,7 @@ import { normalizeLongitude, type Coordinates } from '@/domain/geo/coordinates';
 import { findInteriorPoint } from './interiorPoint';
 import { convertToCoordinates, getMetersPerUnit, type Polygon } from './polygon';
 
-export type ForestShape = Pick<StoredForest, 'centroid' | 'extentKm' | 'outlines'>;
+type ForestShape = Pick<StoredForest, 'centroid' | 'extentKm' | 'outlines'>;
 
 /** 15 m, unless the forest is so narrow that its centroid would fall outside the outline. */
 const DETAILED_TOLERANCES_METERS = [15, 5, 1];

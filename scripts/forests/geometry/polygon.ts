@@ -11,7 +11,7 @@ import {
   type PolyPath64,
 } from 'clipper2-ts';
 
-import { getBoundsCenter, type Bounds } from '@/domain/forests/bounds';
+import { getBoundsCenter, type Bounds } from '@/domain/geo/bounds';
 import { convertToRadians, type Coordinates } from '@/domain/geo/coordinates';
 
 /**

@@ -2,7 +2,7 @@ import { getBoundsPaths, makePath } from 'clipper2-ts';
 
 import { intersectPolygons, type Polygon } from './polygon';
 
-export interface GridCell {
+interface GridCell {
   /** Column and row in a grid that is the same for every import. */
   key: string;
   polygons: Polygon[];

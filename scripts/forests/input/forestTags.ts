@@ -10,9 +10,9 @@ export const OSM_CREDIT = '© OpenStreetMap contributors, ODbL';
 export const CORINE_CREDIT = '© European Union, Copernicus Land Monitoring Service (CORINE)';
 
 const MAX_NAME_LENGTH = 100;
-const CORINE_KEY = /^(clc_?)?code_?\d\d$/;
+const CORINE_KEY_PATTERN = /^(clc_?)?code_?\d\d$/;
 /** GDAL's OpenStreetMap driver writes most tags into `other_tags` as "key"=>"value" pairs. */
-const HSTORE_PAIR = /"([^"]+)"=>"([^"]*)"/g;
+const HSTORE_PAIR_PATTERN = /"([^"]+)"=>"([^"]*)"/g;
 
 const TYPES_BY_CORINE_CODE = new Map<string, ForestType>([
   ['311', 'deciduous'],
@@ -35,7 +35,7 @@ export function parseTags(properties: unknown): Tags {
     const text = typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
     if (text) tags.set(key.trim().toLowerCase(), text);
   }
-  for (const [, key, value] of getKeyword(tags, 'other_tags').matchAll(HSTORE_PAIR)) {
+  for (const [, key, value] of getKeyword(tags, 'other_tags').matchAll(HSTORE_PAIR_PATTERN)) {
     if (value && !tags.has(key)) tags.set(key, value);
   }
   return tags;
@@ -66,7 +66,7 @@ export function getKeyword(tags: Tags, key: string): string {
 }
 
 function getCorineType(tags: Tags): ForestType | undefined {
-  const key = [...tags.keys()].find((candidate) => CORINE_KEY.test(candidate));
+  const key = [...tags.keys()].find((candidate) => CORINE_KEY_PATTERN.test(candidate));
   return key === undefined ? undefined : TYPES_BY_CORINE_CODE.get(getKeyword(tags, key));
 }
 

@@ -2,10 +2,11 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/clock';
+import { isHttpUrl } from '@/functions/shared/httpUrl';
 
 import type { JsonSource } from './jsonRecords';
 
-export interface OverpassRequest {
+interface OverpassRequest {
   /** The value of OVERPASS_URL: the address of an interpreter endpoint. */
   url: string | undefined;
   center: Coordinates;
@@ -62,7 +63,7 @@ function buildQuery({ center, radiusKm }: OverpassRequest): string {
 
 async function sendQuery(request: OverpassRequest): Promise<Response> {
   const url = request.url?.trim() ?? '';
-  if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
+  if (!isHttpUrl(url)) {
     throw new Error(
       "Set OVERPASS_URL to the http(s) address of an Overpass server's /api/interpreter.",
     );

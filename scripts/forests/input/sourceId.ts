@@ -1,8 +1,9 @@
-import { computeHash } from '../computeHash';
+import { computeHash } from '@/functions/shared/hash';
+
 import { getKeyword, type Tags } from './forestTags';
 
-const OSM_ID = /^(w|r)(?:ay|elation)?\/?(\d{1,20})$/;
-const OSMIUM_AREA_ID = /^a(\d{1,15})$/;
+const OSM_ID_PATTERN = /^(w|r)(?:ay|elation)?\/?(\d{1,20})$/;
+const OSMIUM_AREA_ID_PATTERN = /^a(\d{1,15})$/;
 const MAX_READABLE_LENGTH = 24;
 
 /**
@@ -35,10 +36,10 @@ export function getSourceId(featureId: unknown, tags: Tags, regionId: string): s
 }
 
 function parseOsmId(text: string): string | null {
-  const [, type, number] = OSM_ID.exec(text) ?? [];
+  const [, type, number] = OSM_ID_PATTERN.exec(text) ?? [];
   if (type) return type + number;
   // Osmium numbers an area as twice its way id, or twice its relation id plus one.
-  const areaId = Number(OSMIUM_AREA_ID.exec(text)?.[1]);
+  const areaId = Number(OSMIUM_AREA_ID_PATTERN.exec(text)?.[1]);
   return areaId ? `${areaId % 2 === 0 ? 'w' : 'r'}${Math.floor(areaId / 2)}` : null;
 }
 

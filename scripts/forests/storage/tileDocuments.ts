@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { splitIntoBatches } from '@/domain/batches';
 import {
   FOREST_FORMAT_VERSION,
   FOREST_TILE_COLLECTION,
@@ -24,8 +25,8 @@ export async function writeTiles(
   tileIds: string[],
   onProgress?: ProgressListener,
 ): Promise<void> {
-  for (let start = 0; start < tileIds.length; start += BATCH_SIZE) {
-    const batchIds = tileIds.slice(start, start + BATCH_SIZE);
+  let writtenCount = 0;
+  for (const batchIds of splitIntoBatches(tileIds, BATCH_SIZE)) {
     const batch = firestore.batch();
     for (const tileId of batchIds) {
       const document: ForestTileDocument = {
@@ -36,7 +37,8 @@ export async function writeTiles(
       batch.set(firestore.collection(FOREST_TILE_COLLECTION).doc(tileId), document);
     }
     await batch.commit();
-    onProgress?.('Writing', start + batchIds.length, tileIds.length);
+    writtenCount += batchIds.length;
+    onProgress?.('Writing', writtenCount, tileIds.length);
   }
 }
 
@@ -45,9 +47,9 @@ export async function deleteTiles(
   lease: RegionLease,
   tileIds: string[],
 ): Promise<void> {
-  for (let start = 0; start < tileIds.length; start += BATCH_SIZE) {
+  for (const batchIds of splitIntoBatches(tileIds, BATCH_SIZE)) {
     await lease.commit((transaction) => {
-      for (const tileId of tileIds.slice(start, start + BATCH_SIZE)) {
+      for (const tileId of batchIds) {
         transaction.delete(firestore.collection(FOREST_TILE_COLLECTION).doc(tileId));
       }
     });

@@ -1,6 +1,7 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+import { LOOPBACK_HOST } from '@/dev/endpoints';
+import { listenOnLoopback } from '@/dev/runner/listen';
 import { createPhotoCredit } from '@/test/support/speciesFactory';
 
 import { createMediaWikiPhotoSource } from '../mediaWikiPhotoSource';
@@ -8,7 +9,8 @@ import { createMediaWikiPhotoSource } from '../mediaWikiPhotoSource';
 let origin;
 let requests;
 let errorStatuses;
-let waitMs;
+let sleep;
+let stopServer;
 
 const server = createServer((request, response) => {
   const url = new URL(request.url, origin);
@@ -27,18 +29,18 @@ const server = createServer((request, response) => {
 });
 
 beforeAll(async () => {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  origin = `http://127.0.0.1:${server.address().port}`;
+  stopServer = await listenOnLoopback(server, 0);
+  origin = `http://${LOOPBACK_HOST}:${server.address().port}`;
 });
 beforeEach(() => {
   requests = [];
   errorStatuses = [];
-  waitMs = jest.fn();
+  sleep = jest.fn();
 });
-afterAll(() => once(server.close(), 'close'));
+afterAll(() => stopServer());
 
 function downloadPhoto(title = 'Cep.jpg') {
-  const source = createMediaWikiPhotoSource({ contact: 'editor@example.org', waitMs });
+  const source = createMediaWikiPhotoSource({ contact: 'editor@example.org', sleep });
   return source.readPhoto(createPhotoCredit({ sourceUrl: `${origin}/wiki/File:${title}` }));
 }
 
@@ -67,13 +69,13 @@ test('every request names the contact in its User-Agent', async () => {
 
 test('waits a second before each request', async () => {
   await downloadPhoto();
-  expect(waitMs.mock.calls).toEqual([[1000], [1000]]);
+  expect(sleep.mock.calls).toEqual([[1000], [1000]]);
 });
 
 test('waits for Retry-After when rate limited', async () => {
   errorStatuses = [429];
   await downloadPhoto();
-  expect(waitMs).toHaveBeenCalledWith(7000);
+  expect(sleep).toHaveBeenCalledWith(7000);
 });
 
 test('fails after three rate-limited attempts', async () => {

@@ -25,7 +25,7 @@ function createAutumnWeather(precipByDate: Record<string, number | null>): Daily
 }
 
 describe('replaySpecies', () => {
-  it('counts the days whose rain window contains the rainfall as Favourable', () => {
+  test('counts the days whose rain window contains the rainfall as Favourable', () => {
     const daily = createAutumnWeather({ '2020-10-05': 40 });
     expect(replaySpecies(octoberSpecies, daily, 'north')).toEqual({
       scoredDayCount: 31,
@@ -33,23 +33,23 @@ describe('replaySpecies', () => {
     });
   });
 
-  it('excludes days outside the season', () => {
+  test('excludes days outside the season', () => {
     const daily = createAutumnWeather({ '2020-10-28': 40 });
     expect(replaySpecies(octoberSpecies, daily, 'north').favourableDayCount).toBe(3);
   });
 
-  it('scores in a matching forest type', () => {
+  test('scores in a matching forest type', () => {
     // 8 mm is worth 7 points, which reaches 70 only with all 20 forest points.
     const daily = createAutumnWeather({ '2020-10-05': 8 });
     expect(replaySpecies(octoberSpecies, daily, 'north').favourableDayCount).toBe(10);
   });
 
-  it('excludes days whose rain window has a missing value', () => {
+  test('excludes days whose rain window has a missing value', () => {
     const daily = createAutumnWeather({ '2020-10-05': null });
     expect(replaySpecies(octoberSpecies, daily, 'north').scoredDayCount).toBe(21);
   });
 
-  it('shifts the season by six months in the southern hemisphere', () => {
+  test('shifts the season by six months in the southern hemisphere', () => {
     const aprilSpecies = { ...octoberSpecies, seasonMonths: [4] };
     expect(replaySpecies(aprilSpecies, createAutumnWeather({}), 'south').scoredDayCount).toBe(31);
   });
@@ -61,20 +61,20 @@ describe('createReplayReport', () => {
     { name: 'dry', daily: createAutumnWeather({}) },
   ];
 
-  it('reports a percentage for each station', () => {
+  test('reports a percentage for each station', () => {
     expect(createReplayReport([octoberSpecies], stations, 'north')).toEqual({
       [octoberSpecies.id]: { wet: 32, dry: 0 },
     });
   });
 
-  it('reports null when the records do not cover the season', () => {
+  test('reports null when the records do not cover the season', () => {
     const maySpecies = createSpecies({ seasonMonths: [5] });
     expect(createReplayReport([maySpecies], stations, 'north')).toEqual({
       [maySpecies.id]: { wet: null, dry: null },
     });
   });
 
-  it('omits species that are not searchable', () => {
+  test('omits species that are not searchable', () => {
     const unsearchableSpecies = createSpecies({ supportedForSearch: false });
     expect(createReplayReport([unsearchableSpecies], stations, 'north')).toEqual({});
   });

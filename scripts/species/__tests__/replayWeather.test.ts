@@ -11,27 +11,27 @@ function parseRows(...rows: string[]) {
 }
 
 describe('parseDailyWeather', () => {
-  it('parses the values of a row', () => {
+  test('parses the values of a row', () => {
     expect(parseRows('2020-10-01,2.5,-1.5,88')).toMatchObject([
       { date: '2020-10-01', precipMm: 2.5, tempC: -1.5, humidityPct: 88 },
     ]);
   });
 
-  it('parses an empty cell as null, not zero', () => {
+  test('parses an empty cell as null, not zero', () => {
     expect(parseRows('2020-10-01,,12,88')[0].precipMm).toBeNull();
   });
 
-  it('fills an omitted date with nulls', () => {
+  test('fills an omitted date with nulls', () => {
     const daily = parseRows('2020-10-01,1,12,88', '2020-10-03,3,12,88');
     expect(daily.map((day) => day.precipMm)).toEqual([1, null, 3]);
   });
 
-  it('sorts rows by date', () => {
+  test('sorts rows by date', () => {
     const daily = parseRows('2020-10-02,2,12,88', '2020-10-01,1,12,88');
     expect(daily.map((day) => day.precipMm)).toEqual([1, 2]);
   });
 
-  it.each([
+  test.each([
     ['a byte order mark', `\uFEFF${HEADER}\n2020-10-01,1,12,88`],
     ['CRLF and blank lines', `${HEADER}\r\n2020-10-01,1,12,88\r\n\r\n`],
     ['semicolons', 'date;precipMm;tempC;humidityPct\n2020-10-01;1;12;88'],
@@ -41,7 +41,7 @@ describe('parseDailyWeather', () => {
     expect(parseDailyWeather(csvText, 'station.csv')).toEqual(parseRows('2020-10-01,1,12,88'));
   });
 
-  it.each([
+  test.each([
     ['2020-10-02,wet,12,88', 'precipMm must be a number or empty, not wet'],
     ['2020-10-02,-999,12,88', 'precipMm must be greater than or equal to 0'],
     ['02.10.2020,1,12,88', 'date must be YYYY-MM-DD, not 02.10.2020'],
@@ -54,17 +54,17 @@ describe('parseDailyWeather', () => {
     );
   });
 
-  it('names missing columns', () => {
+  test('names missing columns', () => {
     expect(() => parseDailyWeather('date,tempC\n2020-10-01,12', 'station.csv')).toThrow(
       'station.csv: header is missing precipMm, humidityPct',
     );
   });
 
-  it('rejects a file without data rows', () => {
+  test('rejects a file without data rows', () => {
     expect(() => parseRows()).toThrow('station.csv: no data rows');
   });
 
-  it('rejects a date range above the limit', () => {
+  test('rejects a date range above the limit', () => {
     expect(() => parseRows('1020-10-01,1,12,88', '2020-10-02,1,12,88')).toThrow(
       'exceeds 100000 days',
     );
@@ -81,7 +81,7 @@ describe('readWeatherStations', () => {
 
   afterEach(() => rmSync(weatherDirectory, { recursive: true }));
 
-  it('reads one station per CSV file', () => {
+  test('reads one station per CSV file', () => {
     writeFileSync(join(weatherDirectory, 'valley.CSV'), `${HEADER}\n2020-10-01,1,12,88`);
     writeFileSync(join(weatherDirectory, 'ridge.csv'), `${HEADER}\n2020-10-01,2,9,95`);
     expect(readWeatherStations(weatherDirectory)).toMatchObject([
@@ -90,7 +90,7 @@ describe('readWeatherStations', () => {
     ]);
   });
 
-  it('rejects a directory without CSV files', () => {
+  test('rejects a directory without CSV files', () => {
     expect(() => readWeatherStations(weatherDirectory)).toThrow('no .csv files found');
   });
 });

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
-import { computeDistanceKm } from '@/domain/geo/coordinates';
-
 import { computeMinDistanceKm, getPointBounds, mergeBounds } from '../bounds';
+import { computeDistanceKm } from '../coordinates';
 
 const coordinates = fc.record({
   lat: fc.integer({ min: -9000, max: 9000 }).map((value) => value / 100),
