@@ -61,7 +61,10 @@ export function ListScreen<Item>({
         keyboardShouldPersistTaps="handled"
         initialNumToRender={8}
         windowSize={5}
-        contentContainerStyle={[styles.column, styles.content]}
+        contentContainerStyle={[styles.column, styles.content, styles.listContent]}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponentStyle={styles.listHeader}
+        ListFooterComponentStyle={styles.listFooter}
         ListHeaderComponent={
           <Column gap="md">
             <ScreenTitle title={title} subtitle={subtitle} titleAction={titleAction} />
@@ -72,6 +75,10 @@ export function ListScreen<Item>({
       />
     </ScreenFrame>
   );
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
 }
 
 function ScreenFrame({ background, footer, children }: FrameProps) {
@@ -104,5 +111,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  // FlatList leaves `gap` out of its row height estimate, and then mounts far too many rows.
+  listContent: { gap: 0 },
+  listHeader: { marginBottom: spacing.md },
+  listFooter: { marginTop: spacing.md },
+  separator: { height: spacing.md },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },
 });
