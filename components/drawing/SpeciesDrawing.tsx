@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { memo, useDeferredValue, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, Path } from 'react-native-svg';
 
@@ -42,6 +42,16 @@ export const SpeciesDrawing = memo(function SpeciesDrawing({
   width,
   height,
 }: SpeciesDrawingProps) {
+  // A scene has dozens of SVG nodes, so it renders after the first frame of its screen.
+  const isSceneVisible = useDeferredValue(true, false);
+  return (
+    <Svg width={width} height={height} viewBox={VIEW_BOX} style={styles.paper} aria-hidden>
+      {isSceneVisible && <Scene traits={traits} />}
+    </Svg>
+  );
+});
+
+function Scene({ traits }: { traits: DrawingTraits }) {
   const idPrefix = useId();
   const layers = getScene(traits);
   const gradients = collectGradients(layers);
@@ -51,7 +61,7 @@ export const SpeciesDrawing = memo(function SpeciesDrawing({
     typeof fill === 'string' ? fill : `url(#${getGradientId(JSON.stringify(fill))})`;
 
   return (
-    <Svg width={width} height={height} viewBox={VIEW_BOX} style={styles.paper} aria-hidden>
+    <>
       <Defs>
         {[...gradients].map(([key, gradient]) => (
           <GradientDefinition key={key} id={getGradientId(key)} gradient={gradient} />
@@ -72,9 +82,9 @@ export const SpeciesDrawing = memo(function SpeciesDrawing({
           ))}
         </G>
       ))}
-    </Svg>
+    </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   paper: { backgroundColor: PAPER },
