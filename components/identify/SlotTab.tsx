@@ -40,7 +40,12 @@ export function SlotTab({ slotName, photo, selected, onPress }: SlotTabProps) {
           <SlotDrawing slotName={slotName} size={48} />
         )}
       </View>
-      <AppText variant="label" centered color={selected ? colors.primary : colors.textSecondary}>
+      <AppText
+        maxFontSizeMultiplier={1.2}
+        variant="label"
+        centered
+        color={selected ? colors.primary : colors.textSecondary}
+      >
         {name}
       </AppText>
     </Touchable>

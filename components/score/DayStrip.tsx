@@ -87,7 +87,7 @@ export function DayStrip({ days, today, selectedDate, onSelectDate, timestamp }:
       </ScrollView>
       <Row wrap style={styles.footer}>
         {bestDay && (
-          <Row gap="xs">
+          <Row gap="xs" style={styles.bestDay}>
             <Icon name={bestDay.date < today ? 'time' : 'star'} size={15} />
             <AppText variant="label" color={colors.heading}>
               {describeBestDay(bestDay)}
@@ -113,5 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   footer: { justifyContent: 'space-between', rowGap: 0 },
+  bestDay: { maxWidth: '100%' },
   dayName: { fontWeight: '700' },
 });

@@ -59,5 +59,5 @@ export function SearchCard({ form }: { form: SearchForm }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
+  card: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -52,7 +52,11 @@ export function SpeciesDetailScreen() {
         </Row>
       </Column>
       <ToxicityWarning species={species} />
-      <NeverEatNotice title={dangerLevel && t(`lookAlikes.${dangerLevel}`)} />
+      <NeverEatNotice
+        title={
+          dangerLevel && species.edibility !== 'deadly' ? t(`lookAlikes.${dangerLevel}`) : undefined
+        }
+      />
       <SpeciesGallery species={species} />
       <FeaturesCard species={species} />
       <LookAlikeList species={species} lookAlikes={lookAlikes} />

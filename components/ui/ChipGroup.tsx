@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/theme';
-
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 import { Row } from './Layout';
@@ -40,5 +38,5 @@ export function ChipGroup<Value extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
-  compactChip: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  compactChip: { flexGrow: 1, paddingHorizontal: 2 },
 });

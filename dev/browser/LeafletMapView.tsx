@@ -10,9 +10,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { LeafletMarker } from './LeafletMarker';
 import { useLeafletPolygons } from './useLeafletPolygons';
 
-const GRID_SIZE_PX = 64;
+const GRID_SIZE_PX = 128;
 
-/** Browser replacement for GoogleMapView. It loads no tiles, and shows a grid and a scale instead. */
+/** Browser replacement for GoogleMapView. It loads no tiles, and shows a coordinate grid and a scale instead. */
 export function LeafletMapView(props: MapViewProps) {
   const { region, accessibilityLabel, markers = [], onMapPress, onMarkerPress } = props;
   const { colors } = useTheme();
@@ -76,11 +76,11 @@ function createMap(container: HTMLElement): Leaflet.Map {
     maxZoom: 18,
   });
   Leaflet.control.scale({ position: 'topright' }).addTo(map);
-  Leaflet.gridLayer({ tileSize: GRID_SIZE_PX })
-    .on(
-      'tileloadstart',
-      ({ tile }) => (tile.style.boxShadow = 'inset 1px 1px rgba(128, 128, 128, 0.16)'),
-    )
+  Leaflet.gridLayer({ tileSize: GRID_SIZE_PX, className: 'coordinate-grid' })
+    .on('tileloadstart', ({ tile, coords }) => {
+      const corner = map.unproject(coords.multiplyBy(GRID_SIZE_PX), coords.z).wrap();
+      tile.dataset.corner = `${corner.lat.toFixed(2)}, ${corner.lng.toFixed(2)}`;
+    })
     .addTo(map);
   return map;
 }
