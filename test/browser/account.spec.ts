@@ -3,17 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '@/dev/endpoints';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 
+import { confirmDialog, getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  addFind,
-  confirmDialog,
-  getButton,
-  getEntryRow,
-  getField,
-  launchJournal,
-  listServerEntries,
-  submitSignIn,
-} from './support/journalSteps';
+import { addFind, getEntryRow, launchJournal, submitSignIn } from './support/journalSteps';
+import { listServerEntries } from './support/serverRecords';
 
 const AUTH_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}`;
 

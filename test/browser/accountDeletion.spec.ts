@@ -1,15 +1,10 @@
 import { getSharedServices } from '@/test/support/emulatorServices';
 
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  addSyncedFindWithPhoto,
-  getButton,
-  getEntryRow,
-  getField,
-  launchJournal,
-  listServerEntries,
-} from './support/journalSteps';
+import { addSyncedFindWithPhoto, getEntryRow, launchJournal } from './support/journalSteps';
 import { getResultsPath } from './support/searchSteps';
+import { listServerEntries } from './support/serverRecords';
 
 async function submitDeletion(app, password) {
   await app.openMenuItem('Settings');

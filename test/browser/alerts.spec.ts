@@ -2,8 +2,9 @@ import { createJpeg } from '@/test/support/jpegFactory';
 import { createSavedForest, SATURDAY_WEATHER } from '@/test/support/savedForestFactory';
 import { createColumn } from '@/test/support/weatherFactory';
 
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addFind, getButton, getField, launchJournal, startFind } from './support/journalSteps';
+import { addFind, launchJournal, startFind } from './support/journalSteps';
 import {
   getAlertButton,
   getAlertPanel,

@@ -2,10 +2,10 @@ import { offsetCoordinates } from '@/dev/forests/generateWoods';
 import { MINUTE_MS } from '@/domain/time/clock';
 import { createSavedForest, FOREST_CENTER } from '@/test/support/savedForestFactory';
 
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/journalSteps';
+import { setLocation } from './support/geolocation';
 import { getCarCard, launchWithSavedForests } from './support/savedSteps';
-import { setLocation } from './support/searchSteps';
 
 function launchFieldView(app, savedForests = [createSavedForest()]) {
   return launchWithSavedForests(app, '/field/spruce-hill', savedForests);

@@ -4,10 +4,12 @@ import { createJpeg } from '@/test/support/jpegFactory';
 import { SATURDAY_WEATHER } from '@/test/support/savedForestFactory';
 import { seedSearchArea } from '@/test/support/searchArea';
 
+import { addPhotos, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addPhotos, getButton, listServerEntries, listUploadPaths } from './support/identifySteps';
+import { setLocation } from './support/geolocation';
 import { getAlertButton, getAlertPanel, getCarCard, getSavedCards } from './support/savedSteps';
-import { findForests, getForestRows, openListTab, setLocation } from './support/searchSteps';
+import { findForests, getForestRows, openListTab } from './support/searchSteps';
+import { listServerEntries, listUploadPaths } from './support/serverRecords';
 
 const HOME = { lat: 55, lon: 26 };
 const CAR = offsetCoordinates(HOME, -0.2, 0.8);

@@ -5,14 +5,10 @@ import sharp from 'sharp';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 import { createScenarioPhoto, getModelRequestCount } from '@/test/support/vision';
 
+import { addPhotos, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  addPhotos,
-  getButton,
-  launchWithPhoto,
-  listServerEntries,
-  listUploadPaths,
-} from './support/identifySteps';
+import { launchWithPhoto } from './support/identifySteps';
+import { listServerEntries, listUploadPaths } from './support/serverRecords';
 
 const EATING_WARNING = 'Never eat a wild mushroom';
 const RED_WARNING = 'This could be poisonous';

@@ -1,12 +1,9 @@
 import { getSharedServices } from '@/test/support/emulatorServices';
 
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  launchWithPhoto,
-  listServerEntries,
-  listUploadPaths,
-} from './support/identifySteps';
+import { launchWithPhoto } from './support/identifySteps';
+import { listServerEntries, listUploadPaths } from './support/serverRecords';
 
 test('Save to journal creates a linked entry with its own copy of the photo', async ({ app }) => {
   const user = await launchWithPhoto(app, 'cep');

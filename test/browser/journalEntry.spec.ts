@@ -1,19 +1,16 @@
 import { createJpeg } from '@/test/support/jpegFactory';
 
+import { confirmDialog, getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   addFind,
   addSyncedFindWithPhoto,
-  confirmDialog,
   expectLoadedImage,
-  getButton,
   getEntryRow,
-  getField,
   launchJournal,
-  listServerEntries,
-  listUploadPaths,
   startFind,
 } from './support/journalSteps';
+import { listServerEntries, listUploadPaths } from './support/serverRecords';
 
 test('acceptance check 8: a find is listed with its thumbnail after a restart', async ({ app }) => {
   await launchJournal(app);

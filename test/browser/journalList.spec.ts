@@ -5,17 +5,17 @@ import { serializeRow } from '@/domain/journal/journalRow';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 import { createRevision } from '@/test/support/entryFactory';
 
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { setLocation } from './support/geolocation';
 import {
   addSyncedFindWithPhoto,
   expectLoadedImage,
-  getButton,
   getEntryRow,
-  getField,
   launchJournal,
   startFind,
 } from './support/journalSteps';
-import { getResultsPath, SEARCH_CALL, setLocation } from './support/searchSteps';
+import { getResultsPath, SEARCH_CALL } from './support/searchSteps';
 
 const MOREL = {
   speciesId: null,

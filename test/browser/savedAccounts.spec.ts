@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 import { createCarMark, createSavedForest } from '@/test/support/savedForestFactory';
 
+import { confirmDialog, getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { confirmDialog, getButton, getField, submitSignIn } from './support/journalSteps';
+import { submitSignIn } from './support/journalSteps';
 import {
   createAccountRows,
   getAlertButton,
@@ -14,12 +15,12 @@ import {
 
 const PLACES = { savedForests: [createSavedForest()], carMark: createCarMark() };
 
-async function expectPlacesShown(app) {
+async function expectLocationsShown(app) {
   await expect(getSavedCards(app.page)).toContainText('Spruce Hill');
   await expect(app.getText('Back to your car')).toBeVisible();
 }
 
-function listKeysWithPlaces(page) {
+function listKeysWithLocations(page) {
   return page.evaluate(() =>
     Object.keys(localStorage).filter((key) => localStorage[key].includes('spruce-hill')),
   );
@@ -34,14 +35,14 @@ test("a new account takes over the guest's forests and car mark", async ({ app, 
   await getButton(app, 'Create account').click();
   await app.openMenuItem('Saved forests');
 
-  await expectPlacesShown(app);
-  expect(await listKeysWithPlaces(page)).not.toContainEqual(expect.stringContaining('guest'));
+  await expectLocationsShown(app);
+  expect(await listKeysWithLocations(page)).not.toContainEqual(expect.stringContaining('guest'));
 });
 
 test("one account's places are not shown to the next", async ({ app, page }) => {
   const [user, nextUser] = await Promise.all([createSignedInClient(), createSignedInClient()]);
   await app.launch('/saved', { user, storage: createAccountRows(PLACES, user) });
-  await expectPlacesShown(app);
+  await expectLocationsShown(app);
 
   await app.openMenuItem('Settings');
   await getButton(app, 'Sign out').click();

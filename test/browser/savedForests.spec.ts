@@ -1,8 +1,8 @@
 import { createSavedForest, SATURDAY_WEATHER } from '@/test/support/savedForestFactory';
 import { seedSearchArea } from '@/test/support/searchArea';
 
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/journalSteps';
 import { getSavedCards, launchWithSavedForests, stubWeatherCells } from './support/savedSteps';
 import { getForestRows, getResultsPath, openListTab } from './support/searchSteps';
 

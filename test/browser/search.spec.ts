@@ -7,15 +7,14 @@ import { createSpecies } from '@/test/support/speciesFactory';
 import { createColumn } from '@/test/support/weatherFactory';
 
 import { expect, test } from './support/fixtures';
+import { denyLocation, setLocation } from './support/geolocation';
 import {
-  denyLocation,
   findForests,
   getForestRows,
   getResultsPath,
   openListTab,
   SEARCH_CALL,
   selectSpecies,
-  setLocation,
 } from './support/searchSteps';
 
 test(

@@ -3,13 +3,8 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time/clock';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 
 import { expect, test } from './support/fixtures';
-import {
-  findForests,
-  getForestRows,
-  getResultsPath,
-  SEARCH_CALL,
-  setLocation,
-} from './support/searchSteps';
+import { setLocation } from './support/geolocation';
+import { findForests, getForestRows, getResultsPath, SEARCH_CALL } from './support/searchSteps';
 
 const getRecentSearch = (page) => page.getByRole('button', { name: /^Cep.*Updated/ });
 

@@ -5,15 +5,12 @@ import { startWeatherBackend } from '@/test/support/weatherBackend';
 import { createCellWeather, createColumn } from '@/test/support/weatherFactory';
 import { sendJson } from '@/test/support/weatherUpstream';
 
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { denyLocation } from './support/searchSteps';
+import { denyLocation } from './support/geolocation';
 
 const WEATHER_CALL = '**/getWeather';
 const LOCAL_WEATHER_PATH = `/local-weather?lat=${SAMPLE_ORIGIN.lat}&lon=${SAMPLE_ORIGIN.lon}&speciesId=boletus-edulis`;
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
 
 function getForecastDays(page) {
   return page.getByRole('list', { name: '7-day forecast' }).getByRole('listitem');
@@ -41,7 +38,7 @@ async function launchAndCacheWeather(app) {
 test('a guest sees the weather at their location', async ({ app, page }) => {
   await app.launch();
   await app.openMenuItem('Weather');
-  await getButton(page, 'Use my location').click();
+  await getButton(app, 'Use my location').click();
 
   await expect(page.getByRole('group', { name: 'Now' })).toContainText(
     /\d\s°C.*Humidity\d+%.*Precipitation.*\d\smm/,
@@ -53,9 +50,9 @@ test('a guest sees the weather at their location', async ({ app, page }) => {
 test('denied location falls back to a pin', async ({ app, page }) => {
   await denyLocation(page);
   await app.launch('/weather');
-  await getButton(page, 'Use my location').click();
+  await getButton(app, 'Use my location').click();
   await page.getByLabel('Map for placing a pin').click();
-  await getButton(page, 'Use this pin').click();
+  await getButton(app, 'Use this pin').click();
 
   await expect(getForecastDays(page)).toHaveCount(7);
 });
@@ -77,7 +74,7 @@ test('changing the species changes the marks', async ({ app, page }) => {
   await app.launch(LOCAL_WEATHER_PATH);
   await expect(getForecastDays(page).first()).toContainText('Too cold');
 
-  await getButton(page, /^Species:/).click();
+  await getButton(app, /^Species:/).click();
   await page
     .getByRole('dialog')
     .getByLabel(/^Search/)
@@ -87,14 +84,14 @@ test('changing the species changes the marks', async ({ app, page }) => {
   await expect(getForecastDays(page).first()).toContainText('In range');
 });
 
-test('changing the place requests the centre of its cell', async ({ app, page }) => {
+test('changing the location requests the centre of its cell', async ({ app, page }) => {
   await app.launch('/local-weather?lat=60&lon=25');
-  await getButton(page, /^Place:/).click();
-  await getButton(page, 'Use my location').click();
+  await getButton(app, /^Place:/).click();
+  await getButton(app, 'Use my location').click();
   await expect(app.getText('49.7700, 11.3300')).toBeVisible();
 
   const request = page.waitForRequest(WEATHER_CALL);
-  await getButton(page, 'Use this pin').click();
+  await getButton(app, 'Use this pin').click();
 
   expect((await request).postDataJSON().data).toEqual({ lat: 49.8, lon: 11.3 });
 });
@@ -102,7 +99,7 @@ test('changing the place requests the centre of its cell', async ({ app, page })
 test('imperial units show 1.6 mm as 0.06 in', async ({ app, page }) => {
   await stubWeather(page, { precipMm: createColumn(5, { [-1]: 1.6 }) });
   await app.launch(LOCAL_WEATHER_PATH, { settings: { units: 'imperial' } });
-  await getButton(page, 'Show each day').click();
+  await getButton(app, 'Show each day').click();
 
   await expect(getPastDays(page)).toHaveCount(14);
   await expect(getPastDays(page).first()).toContainText('0.06 in');
@@ -129,11 +126,11 @@ test('acceptance check 12: a weather service timeout shows the cached snapshot, 
 
     backend.upstream.sendResponse = sendJson;
     delete backend.services.settings.WEATHER_TIMEOUT_MS;
-    await getButton(page, 'Retry').click();
+    await getButton(app, 'Retry').click();
     await expect(app.getText(/^Updated .*14:00$/)).toBeVisible();
-    await expect(getButton(page, 'Retry')).toBeHidden();
+    await expect(getButton(app, 'Retry')).toBeHidden();
   } finally {
-    backend.upstream.stopServer();
+    await backend.upstream.stopServer();
   }
 });
 
@@ -148,7 +145,7 @@ test('a slow call stops after 30 s with the cached weather and Retry', async ({ 
 
   await page.clock.fastForward(30 * SECOND_MS);
 
-  await expect(getButton(page, 'Retry')).toBeEnabled();
+  await expect(getButton(app, 'Retry')).toBeEnabled();
   await expect(getForecastDays(page)).toHaveCount(7);
 });
 
@@ -157,7 +154,7 @@ test('week-old weather survives a failed refresh and an offline restart', async 
   await page.clock.fastForward(8 * DAY_MS);
   await page.route(WEATHER_CALL, failWeatherCall);
   await app.restart(LOCAL_WEATHER_PATH);
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(app, 'Retry')).toBeVisible();
 
   await app.goOffline();
   await app.restart(LOCAL_WEATHER_PATH);
@@ -174,13 +171,13 @@ test('the screen disables its actions offline and recovers on reconnection', asy
 }) => {
   await page.route(WEATHER_CALL, (route) => route.abort(), { times: 1 });
   await app.launch(LOCAL_WEATHER_PATH);
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(app, 'Retry')).toBeVisible();
   await app.goOffline();
   await expect(app.getText("You're offline")).toBeVisible();
-  await expect(getButton(page, /^Place:/)).toBeDisabled();
+  await expect(getButton(app, /^Place:/)).toBeDisabled();
 
   await app.goOnline();
 
-  await expect(getButton(page, /^Place:/)).toBeEnabled();
+  await expect(getButton(app, /^Place:/)).toBeEnabled();
   await expect(getForecastDays(page)).toHaveCount(7);
 });

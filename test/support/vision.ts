@@ -1,12 +1,13 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { once } from 'node:events';
+import { randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import sharp from 'sharp';
 
 import { FAKE_VISION_SETTINGS, LOOPBACK_HOST } from '@/dev/endpoints';
+import { listenOnLoopback } from '@/dev/runner/listen';
 import { VISION_SCENARIOS } from '@/dev/vision/scenarios';
+import { computeHash } from '@/functions/shared/hash';
 
 const NOISE_SIZE_PX = 8;
 
@@ -25,8 +26,7 @@ export function createScenarioPhoto(scenarioName, { width = 400, height = 300 } 
 
 /** Number of requests to the running fake vision server that held exactly `photo`. */
 export async function getModelRequestCount(photo) {
-  const digest = createHash('sha256').update(photo).digest('hex');
-  const url = new URL(`/request-counts/${digest}`, FAKE_VISION_SETTINGS.VISION_URL);
+  const url = new URL(`/request-counts/${computeHash(photo)}`, FAKE_VISION_SETTINGS.VISION_URL);
   return (await (await fetch(url)).json()).requestCount;
 }
 
@@ -45,7 +45,7 @@ export async function startVisionStub() {
     const { status = 200, body } = await stub.getResponse();
     response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const stopServer = await listenOnLoopback(server, 0);
   const stub = {
     requests: [],
     settings: {
@@ -53,7 +53,7 @@ export async function startVisionStub() {
       VISION_MODEL: 'test-model',
     },
     getResponse: () => ({ body: createCompletion({ 'Boletus edulis': 0.8 }) }),
-    close: () => server.close().closeAllConnections(),
+    close: stopServer,
   };
   return stub;
 }

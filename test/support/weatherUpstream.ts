@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { LOOPBACK_HOST } from '@/dev/endpoints';
+import { listenOnLoopback } from '@/dev/runner/listen';
 import { buildForecastResponse } from '@/dev/weather/forecastResponse';
 import { getCellKey } from '@/domain/weather/cell';
 
@@ -30,17 +30,14 @@ export async function startWeatherUpstream(clock) {
     }
     upstream.sendResponse(response, body);
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const stopServer = await listenOnLoopback(server, 0);
 
   const upstream = {
     url: `http://${LOOPBACK_HOST}:${server.address().port}`,
     requestUrls: [],
     requestedCellKeys: [],
     sendResponse: sendJson,
-    stopServer() {
-      server.close();
-      server.closeAllConnections();
-    },
+    stopServer,
   };
   return upstream;
 }

@@ -4,21 +4,11 @@ import { getSharedServices } from '@/test/support/emulatorServices';
 import { createRevision } from '@/test/support/entryFactory';
 import { createJpeg } from '@/test/support/jpegFactory';
 
+import { addPhotos, getButton, getField } from './controls';
 import { expect } from './fixtures';
-import { addPhotos, getButton } from './identifySteps';
-
-export { getButton, listServerEntries, listUploadPaths } from './identifySteps';
-
-export function getField(app, name) {
-  return app.page.getByRole('textbox', { name, exact: true });
-}
 
 export function getEntryRow(app, speciesText) {
   return app.page.getByTestId('entry-row').filter({ hasText: speciesText, visible: true });
-}
-
-export function confirmDialog(app, name) {
-  return app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
 /** Opens the journal as a new user with one server entry per item of `entries`. Returns the user. */

@@ -2,7 +2,9 @@ import { SAMPLE_ORIGIN } from '@/dev/forests/sampleArea';
 import { createSignedInClient } from '@/test/support/emulatorClient';
 import { createCarMark, createSavedForest, FOREST_CENTER } from '@/test/support/savedForestFactory';
 
-import { getButton, launchWithPhoto } from './identifySteps';
+import { getButton } from './controls';
+import { setLocation } from './geolocation';
+import { launchWithPhoto } from './identifySteps';
 import { launchJournal } from './journalSteps';
 import {
   createAccountRows,
@@ -12,7 +14,7 @@ import {
   getSavedCards,
   stubWeatherCells,
 } from './savedSteps';
-import { getForestRows, getResultsPath, openListTab, setLocation } from './searchSteps';
+import { getForestRows, getResultsPath, openListTab } from './searchSteps';
 
 const JOURNAL_ENTRIES = [
   { speciesId: 'boletus-edulis', speciesText: 'Cep', ...SAMPLE_ORIGIN },

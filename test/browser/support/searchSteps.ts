@@ -15,16 +15,6 @@ export function getForestRows(page) {
   return page.getByTestId('forest-row').filter({ visible: true });
 }
 
-export function setLocation(page, { lat, lon }) {
-  return page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy: 10 });
-}
-
-export async function denyLocation(page) {
-  await page.context().clearPermissions();
-  // An empty grant denies every permission instead of prompting for it.
-  await page.context().grantPermissions([]);
-}
-
 export async function selectSpecies(page, name) {
   await page.getByRole('button', { name: /^Looking for/ }).click();
   await page.getByRole('searchbox').fill(name);
