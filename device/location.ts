@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/domain/time/clock';
 import { applyTimeout, TimeoutError } from '@/domain/time/timeout';
 
 export type LocationFailure = 'denied' | 'unavailable' | 'timeout';
-export type LocationResult =
+type LocationResult =
   | { status: 'success'; coordinates: Coordinates; accuracyMeters: number | null }
   | { status: LocationFailure };
 

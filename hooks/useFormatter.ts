@@ -4,7 +4,7 @@ import { createDateFormatter, type DateFormatter } from '@/domain/time/dateForma
 import { createUnitFormatter, type UnitFormatter } from '@/domain/units/unitFormatter';
 import { useSettingsStore } from '@/stores/settingsStore';
 
-export type Formatter = UnitFormatter & DateFormatter;
+type Formatter = UnitFormatter & DateFormatter;
 
 // Intl.NumberFormat is slow to construct on Hermes, so all components share one formatter.
 const formatterCache = new Map<string, Formatter>();

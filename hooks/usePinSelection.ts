@@ -18,7 +18,7 @@ export function usePinSelection(
   const [isLocating, setIsLocating] = useState(false);
   const selectionCountRef = useRef(0);
 
-  function placePin(coordinates: Coordinates): void {
+  function selectPin(coordinates: Coordinates): void {
     selectionCountRef.current += 1;
     setIsLocating(false);
     setPin(coordinates);
@@ -37,5 +37,5 @@ export function usePinSelection(
     setRegion({ center: result.coordinates, radiusKm });
   }
 
-  return { pin, region, locationFailure, isLocating, placePin, moveToCurrentLocation };
+  return { pin, region, locationFailure, isLocating, selectPin, moveToCurrentLocation };
 }

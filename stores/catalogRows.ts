@@ -1,5 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
+import { splitIntoBatches } from '@/domain/batches';
 import type { Species, SpeciesCatalog } from '@/domain/species/types';
 
 const MANIFEST_KEY = 'catalog/manifest';
@@ -48,9 +49,9 @@ export async function saveCatalog(storage: RowStorage, catalog: SpeciesCatalog):
   const { version, species } = catalog;
   const manifest: Manifest = { formatVersion: FORMAT_VERSION, version, chunkKeys: [] };
   try {
-    for (let offset = 0; offset < species.length; offset += SPECIES_PER_CHUNK) {
-      const key = `${CHUNK_KEY_PREFIX}${version}/${offset}`;
-      await storage.setItem(key, JSON.stringify(species.slice(offset, offset + SPECIES_PER_CHUNK)));
+    for (const [index, chunk] of splitIntoBatches(species, SPECIES_PER_CHUNK).entries()) {
+      const key = `${CHUNK_KEY_PREFIX}${version}/${index * SPECIES_PER_CHUNK}`;
+      await storage.setItem(key, JSON.stringify(chunk));
       manifest.chunkKeys.push(key);
     }
     await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));

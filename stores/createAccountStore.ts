@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { createTaskQueue } from '@/domain/journal/taskQueue';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 import { readRow, readRowForUpdate, writeRow, type RowFormat } from './accountRow';
 import { getAccountKey } from './accountStorage';
@@ -62,7 +62,7 @@ export function createAccountStore<Data>({ name, ...format }: AccountStoreOption
   }
 
   /** Merges the guest's row into the signed-in account's, then removes it. A guest keeps the row. */
-  async function adoptGuestData(merge: (ownData: Data, guestData: Data) => Data): Promise<void> {
+  async function mergeGuestData(merge: (ownData: Data, guestData: Data) => Data): Promise<void> {
     const key = getSessionKey();
     if (key === guestKey) return;
     await enqueueTask(async () => {
@@ -81,5 +81,5 @@ export function createAccountStore<Data>({ name, ...format }: AccountStoreOption
   useSessionStore.subscribe(followSession);
   followSession();
 
-  return { useStore, updateData, reloadData, readGuestData, adoptGuestData };
+  return { useStore, updateData, reloadData, readGuestData, mergeGuestData };
 }

@@ -1,5 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
+import { splitIntoBatches } from '@/domain/batches';
 import { JournalClosedError, JournalStorageError } from '@/domain/journal/errors';
 import {
   hasPendingWork,
@@ -7,7 +8,7 @@ import {
   serializeRow,
   type JournalRow,
 } from '@/domain/journal/journalRow';
-import { createTaskQueue } from '@/domain/journal/taskQueue';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 /** On a phone, AsyncStorage.multiGet takes time quadratic in its key count. */
 const READ_BATCH_SIZE = 200;
@@ -46,9 +47,7 @@ export class JournalStore {
     return this.enqueueTask(async () => {
       const allKeys = await this.storage.getAllKeys();
       const keys = allKeys.filter((key) => key.startsWith(this.rowKeyPrefix));
-      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-        await this.readRows(keys.slice(start, start + READ_BATCH_SIZE));
-      }
+      for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) await this.readRows(batch);
     });
   }
 

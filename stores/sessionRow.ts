@@ -4,7 +4,7 @@ import type { SessionUser } from '@/firebase/auth';
 
 const STORAGE_KEY = 'session:v1';
 
-export interface SessionRow {
+interface SessionRow {
   user: SessionUser | null;
   /** The user has signed out, but Firebase may still hold the credentials. */
   isSignOutPending: boolean;

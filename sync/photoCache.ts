@@ -1,7 +1,7 @@
 import { getPhotoPaths } from '@/domain/journal/journalRow';
-import { createTaskQueue } from '@/domain/journal/taskQueue';
 import { getAccountFileKey } from '@/domain/media/photoFiles';
 import { parsePhotoPath } from '@/domain/media/photoPath';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 import type { JournalContext } from './journalContext';
 

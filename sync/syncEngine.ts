@@ -1,5 +1,5 @@
 import { hasPendingWork, type JournalRow } from '@/domain/journal/journalRow';
-import { createTaskQueue } from '@/domain/journal/taskQueue';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 import { createClockOffsetCache } from './clockOffset';
 import { createFailureTracker, type SyncFailureReason } from './failureTracker';

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '@/domain/journal/taskQueue';
+import { createTaskQueue } from '@/domain/taskQueue';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/clock';
 
 const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;

@@ -6,7 +6,7 @@ import { signUpSchema, type Credentials } from '@/domain/account/credentials';
 import { registerUser } from '@/firebase/auth';
 import { useCredentialsForm } from '@/hooks/account/useCredentialsForm';
 import { useReturnWhenSignedIn } from '@/hooks/account/useReturnWhenSignedIn';
-import { adoptGuestPlaces } from '@/stores/savedGuestData';
+import { migrateGuestData } from '@/stores/guestData';
 
 import { AuthPage } from './AuthPage';
 import { EmailField, PasswordField } from './CredentialFields';
@@ -14,8 +14,8 @@ import { SubmitSection } from './SubmitSection';
 
 async function registerGuest(credentials: Credentials): Promise<void> {
   await registerUser(credentials);
-  // The account exists either way. After a failure, GuestPlacesBanner offers the move again.
-  await adoptGuestPlaces().catch(() => undefined);
+  // The account exists either way. After a failure, GuestDataBanner offers the move again.
+  await migrateGuestData().catch(() => undefined);
 }
 
 export function SignUpScreen() {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ForestTags } from '@/components/forest/ForestTags';
 import { ScoreBadge } from '@/components/score/ScoreBadge';
 import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
-import { AppText, Card, Column, Icon, IconButton, Touchable, type IconName } from '@/components/ui';
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { AppText, Card, Column, IconButton, IconCircle, Touchable } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
 import type { AppAlert } from '@/domain/alerts/types';
 import { getEntryTime } from '@/domain/journal/entryTime';
 import type { JournalEntry } from '@/domain/journal/types';
@@ -95,7 +95,7 @@ function useAlertContent(alert: AppAlert): AlertContent {
         title: t('unidentified.title'),
         message: t('unidentified.message', { date: formatFindDate(alert.entry) }),
         accentColor: colors.primary,
-        symbol: <AlertIcon name="camera" tone="info" />,
+        symbol: <IconCircle icon="camera" tone="info" diameter={SYMBOL_SIZE} />,
       };
     case 'syncFailure':
       return {
@@ -104,18 +104,9 @@ function useAlertContent(alert: AppAlert): AlertContent {
           ? t('syncFailure.message', { date: formatFindDate(alert.entry) })
           : t('syncFailure.deletion'),
         accentColor: colors.danger,
-        symbol: <AlertIcon name="cloud-alert" tone="danger" />,
+        symbol: <IconCircle icon="cloud-alert" tone="danger" diameter={SYMBOL_SIZE} />,
       };
   }
-}
-
-function AlertIcon({ name, tone }: { name: IconName; tone: Tone }) {
-  const { background, foreground } = useTheme().colors.tone[tone];
-  return (
-    <View style={[styles.iconCircle, { backgroundColor: background }]}>
-      <Icon name={name} color={foreground} />
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
@@ -129,11 +120,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
   },
   message: { fontWeight: '400' },
-  iconCircle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: SYMBOL_SIZE,
-    height: SYMBOL_SIZE,
-    borderRadius: radii.pill,
-  },
 });

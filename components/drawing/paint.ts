@@ -59,7 +59,7 @@ export function paintBody(path: string, fill: Shape['fill'], marks: Shape[] = []
   return [{ path, fill }, ...marks, { path, fill: SHADING, ...OUTLINE }];
 }
 
-export interface Placement {
+interface Placement {
   x: number;
   y?: number;
   /** Degrees, clockwise before mirroring. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { AccentRow, AppText, Column, Icon } from '@/components/ui';
+import { AccentRow, AppText, Chevron, Column, Icon } from '@/components/ui';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,7 +27,7 @@ export function CarShortcut() {
           {t('car.markedAt', { time: formatTimestamp(carMark.timeMs, currentTimeMs) })}
         </AppText>
       </Column>
-      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      <Chevron />
     </AccentRow>
   );
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { GuestPlacesBanner } from '@/components/saved/GuestPlacesBanner';
+import { GuestDataBanner } from '@/components/saved/GuestDataBanner';
 import { AppText, Banner, Screen } from '@/components/ui';
-import { getOutlineRings } from '@/domain/planning/resultsMap';
+import { getOutlineRings } from '@/domain/forests/outline';
 import { useFieldForest } from '@/hooks/field/useFieldForest';
 import { usePositionWatch } from '@/hooks/field/usePositionWatch';
 import { useCarMark } from '@/stores/carMarkStore';
@@ -30,7 +30,7 @@ export function FieldScreen() {
       footer={<FieldActions forestId={id} forestLabel={forestLabel} watch={watch} />}
     >
       <FixStatus watch={watch} />
-      {carMark ? <CarCard carMark={carMark} fix={fix} /> : <GuestPlacesBanner />}
+      {carMark ? <CarCard carMark={carMark} fix={fix} /> : <GuestDataBanner />}
       {isMissing && <Banner tone="neutral" message={t('missingOutline')} />}
       <FieldMap
         rings={forest ? getOutlineRings(forest.outline) : []}

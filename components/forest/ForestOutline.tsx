@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { radii } from '@/constants/theme';
+import { getOutlineRings } from '@/domain/forests/outline';
 import type { EncodedOutline } from '@/domain/forests/types';
 import { computeEnclosingCircle } from '@/domain/geo/bounds';
 import { buildRingsPath } from '@/domain/geo/projection';
-import { getOutlineRings } from '@/domain/planning/resultsMap';
 import { useTheme } from '@/hooks/useTheme';
 
 const HEIGHT = 140;

@@ -12,7 +12,7 @@ import type { SearchRequest } from '@/domain/search/types';
 import { useRetainedSavedForest } from '@/hooks/saved/useRetainedSavedForest';
 import { useCachedSearches } from '@/hooks/search/useCachedSearches';
 import { useDistantSearch, useForestSearch } from '@/hooks/search/useForestSearch';
-import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useAccountId } from '@/hooks/useAccountId';
 import { savedForestStore } from '@/stores/savedForestStore';
 
@@ -64,7 +64,7 @@ interface SearchedForestProps {
 function SearchedForest({ forestId, request, initialDate, fallback }: SearchedForestProps) {
   const search = useForestSearch(request);
   const distantSearch = useDistantSearch(request);
-  const species = useCatalog().speciesById.get(request.speciesId);
+  const species = useSpecies(request.speciesId);
 
   for (const query of [search, distantSearch]) {
     const forest = query.data?.forests.find(({ id }) => id === forestId);

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Banner, Button, OfflineBanner } from '@/components/ui';
 import { getErrorCode } from '@/domain/errorCode';
-import { openJournalForm, type Specimen } from '@/hooks/identify/specimen';
+import { openSpecimenEntry } from '@/hooks/identify/openSpecimenEntry';
+import type { Specimen } from '@/hooks/identify/specimen';
 import { useAnalysis } from '@/hooks/identify/useAnalysis';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -60,7 +61,7 @@ export function AnalysisFlow({
     <Button
       variant={isOnline ? 'link' : 'primary'}
       label={t('saveUnidentified')}
-      onPress={() => openJournalForm(specimen)}
+      onPress={() => openSpecimenEntry(specimen)}
     />
   );
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +7,8 @@ import { AppText, Banner, Card, Column, Icon, ProgressBar, Row, Touchable } from
 import { radii, spacing } from '@/constants/theme';
 import type { IdentificationCandidate } from '@/domain/identify/types';
 import type { Species } from '@/domain/species/types';
-import { useCatalog } from '@/hooks/species/useCatalog';
+import { openSpeciesDetail } from '@/hooks/species/openSpeciesDetail';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,8 +21,7 @@ interface CandidateProps {
 }
 
 export function CandidateCard({ candidate }: CandidateProps) {
-  const { speciesById } = useCatalog();
-  const species = candidate.speciesId ? speciesById.get(candidate.speciesId) : undefined;
+  const species = useSpecies(candidate.speciesId);
   return (
     <Card role="listitem">
       {species ? (
@@ -39,11 +38,7 @@ function RecordedCandidate({ candidate, species }: CandidateProps & { species: S
   const text = useSpeciesText()(species);
   return (
     <>
-      <Touchable
-        role="link"
-        onPress={() => router.push({ pathname: '/species/[id]', params: { id: species.id } })}
-        style={styles.link}
-      >
+      <Touchable role="link" onPress={() => openSpeciesDetail(species.id)} style={styles.link}>
         <SpeciesPicture species={species} style={styles.picture} />
         <Row>
           <Column fill>

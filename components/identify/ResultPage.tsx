@@ -6,7 +6,8 @@ import { AccessibilityInfo } from 'react-native';
 import { AppText, Banner, Button, Column, EmptyState } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { IdentifyResponse } from '@/domain/identify/types';
-import { openJournalForm, type Specimen } from '@/hooks/identify/specimen';
+import { openSpecimenEntry } from '@/hooks/identify/openSpecimenEntry';
+import type { Specimen } from '@/hooks/identify/specimen';
 import { useJournalEntry } from '@/hooks/journalSync/useJournalEntry';
 
 import { CandidateCard } from './CandidateCard';
@@ -89,7 +90,7 @@ function JournalButton({ specimen, response }: Pick<ResultPageProps, 'specimen' 
     <Button
       icon="book-outline"
       label={t('saveToJournal')}
-      onPress={() => openJournalForm(specimen, response)}
+      onPress={() => openSpecimenEntry(specimen, response)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { AccentRow, AppText, Banner, Button, Column, Icon } from '@/components/ui';
+import { AccentRow, AppText, Banner, Button, Chevron, Column, Icon } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { EntryDraft } from '@/domain/journalForm/drafts';
 import { openEntryForm } from '@/hooks/journal/openEntryForm';
@@ -35,7 +35,7 @@ function DraftRow({ draft: { entryId, values } }: { draft: EntryDraft }) {
           {values.species.text || t('drafts.unnamed')}
         </AppText>
       </Column>
-      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      <Chevron />
     </AccentRow>
   );
 }

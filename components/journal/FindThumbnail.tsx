@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SpeciesDrawing } from '@/components/drawing/SpeciesDrawing';
 import { Icon } from '@/components/ui';
 import { radii } from '@/constants/theme';
-import { useEntrySpecies } from '@/hooks/journal/useEntrySpecies';
 import { usePhotoUri } from '@/hooks/journalSync/usePhotoUri';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useTheme } from '@/hooks/useTheme';
 
 interface FindThumbnailProps {
@@ -19,7 +19,7 @@ interface FindThumbnailProps {
 export function FindThumbnail({ speciesId, photoPath, size }: FindThumbnailProps) {
   const { t } = useTranslation('journal');
   const { colors } = useTheme();
-  const species = useEntrySpecies(speciesId);
+  const species = useSpecies(speciesId);
   const { uri } = usePhotoUri(photoPath);
 
   function renderPicture() {

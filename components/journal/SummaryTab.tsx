@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccentRow, AppText, Column, Icon, ListScreen } from '@/components/ui';
+import { AccentRow, AppText, Chevron, Column, ListScreen } from '@/components/ui';
 import { summarizeBySpecies } from '@/domain/journalView/summary';
 import { useSpeciesTotalName } from '@/hooks/journal/useSpeciesTotalName';
 import { useTheme } from '@/hooks/useTheme';
@@ -45,7 +45,7 @@ export function SummaryTab({ entries, header, screenProps, onSpeciesPress }: Sum
               {`${t('findCount', { count: item.findCount })} · ${t('summary.quantity', { count: item.quantity })}`}
             </AppText>
           </Column>
-          <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+          <Chevron />
         </AccentRow>
       )}
     />

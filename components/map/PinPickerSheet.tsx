@@ -69,7 +69,7 @@ function PinPicker({
         region={selection.region}
         markers={markers}
         accessibilityLabel={t('pinMap')}
-        onMapPress={selection.placePin}
+        onMapPress={selection.selectPin}
         style={styles.map}
       />
       <AppText centered aria-live="polite">

@@ -16,12 +16,12 @@ interface CallButtonProps {
 export function CallButton({ name, number, isEmergency }: CallButtonProps) {
   const { t } = useTranslation('poisoning');
   const { colors } = useTheme();
-  const [hasCallFailed, setCallFailed] = useState(false);
+  const [hasCallFailed, setHasCallFailed] = useState(false);
   const backgroundColor = isEmergency ? colors.danger : colors.primary;
   const foregroundColor = isEmergency ? colors.onDanger : colors.onPrimary;
 
   function startCall() {
-    Linking.openURL(buildPhoneUrl(number)).catch(() => setCallFailed(true));
+    Linking.openURL(buildPhoneUrl(number)).catch(() => setHasCallFailed(true));
   }
 
   return (

@@ -15,7 +15,7 @@ import { CallButton } from './CallButton';
 export function HelplinesCard() {
   const { t, i18n } = useTranslation('poisoning');
   const [country, setCountry] = useState(() => findHelplineCountry(getDeviceCountryCode()));
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const countryOptions = HELPLINE_COUNTRIES.filter((value) => value !== 'other')
     .map((value) => ({
       value,
@@ -25,7 +25,7 @@ export function HelplinesCard() {
 
   function selectCountry(selectedCountry: HelplineCountry) {
     setCountry(selectedCountry);
-    setSheetOpen(false);
+    setIsSheetOpen(false);
   }
 
   return (
@@ -36,9 +36,13 @@ export function HelplinesCard() {
         variant="secondary"
         icon="globe-outline"
         label={t('changeCountry')}
-        onPress={() => setSheetOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet visible={isSheetOpen} title={t('countryQuestion')} onClose={() => setSheetOpen(false)}>
+      <Sheet
+        visible={isSheetOpen}
+        title={t('countryQuestion')}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <ChipGroup
           label={t('countryQuestion')}
           options={[...countryOptions, { value: 'other', label: t('countries.other') }]}

@@ -2,14 +2,13 @@ import { memo } from 'react';
 
 import { ForestTags } from '@/components/forest/ForestTags';
 import { ScoreBadge } from '@/components/score/ScoreBadge';
-import { AccentRow, AppText, Column, Icon } from '@/components/ui';
+import { AccentRow, AppText, Chevron, Column } from '@/components/ui';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { useForestTypeLabel } from '@/hooks/saved/useForestTypeLabel';
 import { useForestLabel } from '@/hooks/search/useForestLabel';
 import type { ForestResult } from '@/hooks/search/useRankedForests';
 import { useBandAppearance } from '@/hooks/useBandAppearance';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTheme } from '@/hooks/useTheme';
 
 interface ForestRowProps {
   result: ForestResult;
@@ -19,7 +18,6 @@ interface ForestRowProps {
 
 export const ForestRow = memo(function ForestRow({ result, origin, onPress }: ForestRowProps) {
   const { forest, score, limitingFactors } = result;
-  const { colors } = useTheme();
   const { formatArea } = useFormatter();
   const { formatOffset, getForestLabel } = useForestLabel();
   const typeLabel = useForestTypeLabel()(forest);
@@ -36,7 +34,7 @@ export const ForestRow = memo(function ForestRow({ result, origin, onPress }: Fo
         </Column>
         <ForestTags access={forest.access} limitingFactors={limitingFactors} />
       </Column>
-      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      <Chevron />
     </AccentRow>
   );
 });

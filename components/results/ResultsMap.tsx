@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { MapCard } from '@/components/map/MapCard';
 import { Column } from '@/components/ui';
 import type { MapMarker } from '@/context/mapTypes';
+import { getOutlineRings } from '@/domain/forests/outline';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import {
   computeResultsRadiusKm,
   findNearestResult,
-  getOutlineRings,
   pickBadgeResults,
 } from '@/domain/planning/resultsMap';
 import { useForestLabel } from '@/hooks/search/useForestLabel';

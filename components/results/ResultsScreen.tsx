@@ -7,7 +7,7 @@ import { parseSearchParams, type SearchParams } from '@/domain/planning/searchPa
 import type { SearchRequest } from '@/domain/search/types';
 import type { Species } from '@/domain/species/types';
 import { useForestSearch } from '@/hooks/search/useForestSearch';
-import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
 import { ForestResults } from './ForestResults';
@@ -21,8 +21,7 @@ export function ResultsScreen() {
     () => parseSearchParams({ speciesId, lat, lon, radiusKm }),
     [speciesId, lat, lon, radiusKm],
   );
-  const { speciesById } = useCatalog();
-  const species = request && speciesById.get(request.speciesId);
+  const species = useSpecies(request?.speciesId);
   if (!request || !species?.supportedForSearch) return <NotFoundScreen />;
   return <SearchOutcome key={JSON.stringify(request)} request={request} species={species} />;
 }

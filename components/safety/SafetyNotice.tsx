@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Column, Icon, Row } from '@/components/ui';
-import { radii, spacing } from '@/constants/theme';
+import { AppText, Card, Column, IconCircle, Row } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const NOTICE_ITEMS = [
@@ -20,9 +20,7 @@ export function SafetyNotice() {
       <AppText variant="title">{t('safety.title')}</AppText>
       {NOTICE_ITEMS.map(({ key, icon, tone }) => (
         <Row key={key} gap="md" style={styles.item}>
-          <View style={[styles.iconCircle, { backgroundColor: colors.tone[tone].background }]}>
-            <Icon name={icon} size={20} color={colors.tone[tone].foreground} />
-          </View>
+          <IconCircle icon={icon} tone={tone} diameter={40} iconSize={20} />
           <Column fill>
             <AppText variant="heading" color={tone === 'danger' ? colors.danger : undefined}>
               {t(`safety.${key}.title`)}
@@ -38,11 +36,4 @@ export function SafetyNotice() {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   item: { alignItems: 'flex-start' },
-  iconCircle: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
 });

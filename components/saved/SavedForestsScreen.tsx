@@ -13,7 +13,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/hooks/useTheme';
 import { savedForestStore } from '@/stores/savedForestStore';
 
-import { GuestPlacesBanner } from './GuestPlacesBanner';
+import { GuestDataBanner } from './GuestDataBanner';
 import { SavedForestCard } from './SavedForestCard';
 
 export function SavedForestsScreen() {
@@ -37,11 +37,13 @@ export function SavedForestsScreen() {
       subtitle={hasForests ? t('subtitle', { count: forecasts.length }) : undefined}
       // A progress banner would shift the list under the user's finger on every opening.
       titleAction={
-        isFetching && <ActivityIndicator color={colors.primary} aria-label={t('refreshing')} />
+        isFetching && (
+          <ActivityIndicator color={colors.primary} accessibilityLabel={t('refreshing')} />
+        )
       }
       header={
         <>
-          <GuestPlacesBanner />
+          <GuestDataBanner />
           <CarShortcut />
           {hasForests && isOutdated && <RefreshStatus query={weatherQuery} />}
         </>

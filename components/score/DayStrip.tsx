@@ -49,7 +49,7 @@ export function DayStrip({ days, today, selectedDate, onSelectDate, timestamp }:
       <ScrollView
         horizontal
         role="radiogroup"
-        aria-label={t('week.label')}
+        accessibilityLabel={t('week.label')}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       >

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
-import { AccentRow, AppText, Column, Icon, UpdatedStamp } from '@/components/ui';
+import { AccentRow, AppText, Chevron, Column, UpdatedStamp } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { getResultTimestamp } from '@/domain/planning/resultDates';
 import { encodeSearchParams } from '@/domain/planning/searchParams';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
-import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
@@ -33,7 +33,7 @@ function RecentSearchRow({ search: { request, response } }: { search: CachedSear
   const { colors } = useTheme();
   const { formatDistance, formatCoordinates } = useFormatter();
   const getText = useSpeciesText();
-  const species = useCatalog().speciesById.get(request.speciesId);
+  const species = useSpecies(request.speciesId);
   if (!species?.supportedForSearch) return null;
 
   // There is no geocoder, so the nearest named forest identifies the area.
@@ -56,7 +56,7 @@ function RecentSearchRow({ search: { request, response } }: { search: CachedSear
         </AppText>
         <UpdatedStamp timestamp={getResultTimestamp(response)} />
       </Column>
-      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      <Chevron />
     </AccentRow>
   );
 }

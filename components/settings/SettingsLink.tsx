@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import { AppText, Chevron, Icon, Touchable, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -19,7 +19,7 @@ export function SettingsLink({ icon, label, destructive, onPress }: SettingsLink
       <AppText color={destructive ? colors.danger : colors.heading} style={styles.label}>
         {label}
       </AppText>
-      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      <Chevron />
     </Touchable>
   );
 }

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import type { Species } from '@/domain/species/types';
+import { openSpeciesDetail } from '@/hooks/species/openSpeciesDetail';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,7 +16,7 @@ export function ComparedSpecies({ species }: { species: Species }) {
   const { colors } = useTheme();
   const getText = useSpeciesText();
   return (
-    <Touchable onPress={() => router.push(`/species/${species.id}`)} style={styles.column}>
+    <Touchable onPress={() => openSpeciesDetail(species.id)} style={styles.column}>
       <SpeciesPicture species={species} style={styles.picture} />
       <Column>
         <AppText

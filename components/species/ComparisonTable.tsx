@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Divider, Row } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   /** One value per species, in the order of `speciesNames`. */
   values: string[];

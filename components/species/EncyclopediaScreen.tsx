@@ -17,7 +17,7 @@ import { SpeciesLinkCard } from './SpeciesLinkCard';
 export function EncyclopediaScreen() {
   const { t } = useTranslation('species');
   const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const { query, setQuery, matches } = useSpeciesSearch(useFilteredSpecies(filters));
   const optionCount = countSelectedOptions(filters);
   useFocusEffect(requestCatalogRefresh);
@@ -49,7 +49,7 @@ export function EncyclopediaScreen() {
                     ? t('filters.titleWithCount', { optionCount })
                     : t('filters.title')
                 }
-                onPress={() => setFilterSheetOpen(true)}
+                onPress={() => setIsFilterSheetOpen(true)}
               />
             </Row>
           </>
@@ -75,7 +75,7 @@ export function EncyclopediaScreen() {
         filters={filters}
         matchCount={matches.length}
         onChange={setFilters}
-        onClose={() => setFilterSheetOpen(false)}
+        onClose={() => setIsFilterSheetOpen(false)}
       />
     </>
   );

@@ -6,7 +6,7 @@ import { spacing } from '@/constants/theme';
 import { useOfflinePhotos } from '@/hooks/species/useOfflinePhotos';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/hooks/useTheme';
-import { retryPhotoDownload } from '@/stores/catalogPhotosStore';
+import { retryPhotoDownload } from '@/stores/offlinePhotoStore';
 
 export function OfflinePhotosSetting() {
   const { t } = useTranslation('species');
@@ -21,7 +21,8 @@ export function OfflinePhotosSetting() {
           <AppText variant="caption">{t('offlinePhotos.description')}</AppText>
         </Column>
         <Switch
-          aria-label={t('offlinePhotos.title')}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={t('offlinePhotos.title')}
           value={isEnabled}
           onValueChange={(shouldEnable) => setEnabled(shouldEnable)}
           hitSlop={spacing.md}

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText, Column, Icon, Row, Touchable } from '@/components/ui';
+import { AppText, Column, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import type { Species } from '@/domain/species/types';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
@@ -20,38 +20,23 @@ interface SpeciesCardProps {
   caption?: string;
   /** For a screen without NeverEatNotice, which an edibility tag requires. */
   hideTags?: boolean;
-  /** Makes the card a radio button. */
-  selected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SpeciesCard({
-  species,
-  onPress,
-  caption,
-  hideTags,
-  selected,
-  style,
-}: SpeciesCardProps) {
+export function SpeciesCard({ species, onPress, caption, hideTags, style }: SpeciesCardProps) {
   const { colors, cardShadow } = useTheme();
   const getText = useSpeciesText();
-  const boxShadow = selected ? `0 0 0 3px ${colors.primary}` : cardShadow;
 
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-checked={selected}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.card, boxShadow }, style]}
+      style={[styles.card, { backgroundColor: colors.card, boxShadow: cardShadow }, style]}
     >
       <SpeciesPicture species={species} drawingInset={DRAWING_INSET} style={styles.picture}>
         <LinearGradient colors={colors.imageGradient} locations={[0, 0.35, 1]} style={styles.names}>
-          <Row gap="xs">
-            {selected && <Icon name="checkmark-circle" size={18} color={colors.onImage} />}
-            <AppText variant="label" color={colors.onImage} android_hyphenationFrequency="normal">
-              {getText(species).commonName}
-            </AppText>
-          </Row>
+          <AppText variant="label" color={colors.onImage} android_hyphenationFrequency="normal">
+            {getText(species).commonName}
+          </AppText>
           <LatinName species={species} variant="caption" color={colors.onImage} numberOfLines={1} />
         </LinearGradient>
       </SpeciesPicture>

@@ -6,12 +6,14 @@ import { DANGEROUS_EDIBILITIES } from '@/domain/species/edibility';
 import { useCatalog } from '@/hooks/species/useCatalog';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
+import { FeaturesCard } from './FeaturesCard';
+import { HabitatCard } from './HabitatCard';
 import { LatinName } from './LatinName';
 import { LookAlikeList } from './LookAlikeList';
+import { NamesCard } from './NamesCard';
 import { NeverEatNotice } from './NeverEatNotice';
 import { ProvenanceNote } from './ProvenanceNote';
 import { RequirementsCard } from './RequirementsCard';
-import { FeaturesCard, HabitatCard, NamesCard } from './SpeciesFacts';
 import { SpeciesGallery } from './SpeciesGallery';
 import { SpeciesNotFound } from './SpeciesNotFound';
 import { SpeciesTags } from './SpeciesTags';

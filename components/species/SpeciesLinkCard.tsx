@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Species } from '@/domain/species/types';
+import { openSpeciesDetail } from '@/hooks/species/openSpeciesDetail';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 
 import { SpeciesCard } from './SpeciesCard';
@@ -28,7 +28,7 @@ export const SpeciesLinkCard = memo(function SpeciesLinkCard({
     <SpeciesCard
       species={species}
       caption={isAlias ? t('list.alias', { name: matchedName }) : undefined}
-      onPress={() => router.push({ pathname: '/species/[id]', params: { id: species.id } })}
+      onPress={() => openSpeciesDetail(species.id)}
       style={styles.card}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AccentRow, AppText, Column, Icon, Row } from '@/components/ui';
+import { AccentRow, AppText, Chevron, Column, Icon, Row } from '@/components/ui';
 import { isDangerous } from '@/domain/species/edibility';
 import type { Species } from '@/domain/species/types';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
@@ -45,9 +45,7 @@ export function SpeciesRow({ species, onPress, caption, note, selected }: Specie
             {caption ? <AppText variant="caption">{caption}</AppText> : null}
           </Column>
           {selected && <Icon name="checkmark-circle" color={colors.primary} />}
-          {selected === undefined && (
-            <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
-          )}
+          {selected === undefined && <Chevron />}
         </Row>
         {note ? <AppText>{note}</AppText> : null}
       </Column>

@@ -14,7 +14,6 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   destructive?: boolean;
   loading?: boolean;
   onConfirm: () => void;
@@ -28,7 +27,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel,
   destructive,
   loading,
   onConfirm,
@@ -51,7 +49,7 @@ export function ConfirmDialog({
             loading={loading}
             onPress={onConfirm}
           />
-          <Button variant="link" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
+          <Button variant="link" label={t('actions.cancel')} onPress={onCancel} />
         </ScrollView>
       </Card>
     </ModalBackdrop>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
-export function Divider({ color }: { color?: string }) {
+export function Divider() {
   const { colors } = useTheme();
-  return <View style={{ height: 1, backgroundColor: color ?? colors.divider }} />;
+  return <View style={{ height: 1, backgroundColor: colors.divider }} />;
 }

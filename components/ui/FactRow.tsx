@@ -6,11 +6,11 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 
-export function FactRow({ icon, label, value }: { icon?: IconName; label: string; value: string }) {
+export function FactRow({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   const { colors } = useTheme();
   return (
     <Row wrap accessible>
-      {icon && <Icon name={icon} size={20} color={colors.textSecondary} />}
+      <Icon name={icon} size={20} color={colors.textSecondary} />
       <AppText color={colors.textSecondary}>{label}</AppText>
       <AppText style={styles.value}>{value}</AppText>
     </Row>

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,16 +17,13 @@ interface FrameProps {
   children?: ReactNode;
 }
 
-interface ScreenProps extends FrameProps, ScreenTitleProps {
-  scrollRef?: Ref<ScrollView>;
-}
+type ScreenProps = FrameProps & ScreenTitleProps;
 
 /** A scrolling page. A child with `flexGrow: 1`, such as a map, takes the remaining height. */
-export function Screen({ background, footer, children, scrollRef, ...titleProps }: ScreenProps) {
+export function Screen({ background, footer, children, ...titleProps }: ScreenProps) {
   return (
     <ScreenFrame background={background} footer={footer}>
       <ScrollView
-        ref={scrollRef}
         // Lets a hardware keyboard scroll a page that has no controls.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, spacing, type Tone } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Column } from './Layout';
 import { RetryButton } from './RetryButton';
 
@@ -18,7 +19,7 @@ export function LoadingState({ message }: { message?: string }) {
   const label = message ?? t('loading');
   return (
     <Column gap="md" style={styles.container}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
+      <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={label} />
       <AppText centered>{label}</AppText>
     </Column>
   );
@@ -37,9 +38,7 @@ export function EmptyState({ icon, title, message, tone = 'info', children }: Em
   const { colors } = useTheme();
   return (
     <Card style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors.tone[tone].background }]}>
-        <Icon name={icon} size={36} color={colors.tone[tone].foreground} />
-      </View>
+      <IconCircle icon={icon} tone={tone} diameter={72} iconSize={36} style={styles.icon} />
       <AppText variant="heading" role="heading" centered>
         {title}
       </AppText>
@@ -71,12 +70,5 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xxl },
-  iconCircle: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 72,
-    height: 72,
-    borderRadius: radii.pill,
-  },
+  icon: { alignSelf: 'center' },
 });

@@ -37,7 +37,7 @@ export function CurrentWeatherCard({ weather, isRefreshing }: CurrentWeatherCard
         </Column>
         <View style={[styles.iconCircle, { backgroundColor: colors.tone.info.background }]}>
           {isRefreshing ? (
-            <ActivityIndicator color={colors.primary} aria-label={t('loading')} />
+            <ActivityIndicator color={colors.primary} accessibilityLabel={t('loading')} />
           ) : (
             <Icon
               name={precipMm ? 'rainy' : 'thermometer-outline'}

@@ -13,6 +13,15 @@ export function decodeOutline(outline: EncodedOutline): Coordinates[][] {
   return outline.map((ring) => decode(ring).map(([lat, lon]) => ({ lat, lon })));
 }
 
+const ringsByOutline = new WeakMap<EncodedOutline, Coordinates[][]>();
+
+/** Returns the same array for the same `outline`, so that recoloring a polygon does not rebuild it. */
+export function getOutlineRings(outline: EncodedOutline): Coordinates[][] {
+  const rings = ringsByOutline.get(outline) ?? decodeOutline(outline);
+  ringsByOutline.set(outline, rings);
+  return rings;
+}
+
 /** True when `point` is inside the outer ring and outside every hole. */
 export function containsPoint(outline: EncodedOutline, point: Coordinates): boolean {
   const [outerRing, ...holes] = decodeOutline(outline);

@@ -1,7 +1,7 @@
 import { getErrorCode } from '@/domain/errorCode';
-import { createTaskQueue } from '@/domain/journal/taskQueue';
 import type { MediaStore } from '@/domain/media/mediaStore';
 import { createPhotoPath } from '@/domain/media/photoPath';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 import type { IdentifyResponse } from './types';
 

@@ -1,5 +1,3 @@
-import { decodeOutline } from '@/domain/forests/outline';
-import type { EncodedOutline } from '@/domain/forests/types';
 import { computeDistanceKm, type Coordinates } from '@/domain/geo/coordinates';
 
 /** Room for the badge and the outline of the farthest forest. */
@@ -11,15 +9,6 @@ const BADGE_SPACING_FRACTION = 0.25;
 
 interface LocatedResult {
   forest: { centroid: Coordinates; distanceKm: number };
-}
-
-const ringsByOutline = new WeakMap<EncodedOutline, Coordinates[][]>();
-
-/** Returns the same array for the same `outline`, so that recoloring a polygon does not rebuild it. */
-export function getOutlineRings(outline: EncodedOutline): Coordinates[][] {
-  const rings = ringsByOutline.get(outline) ?? decodeOutline(outline);
-  ringsByOutline.set(outline, rings);
-  return rings;
 }
 
 export function computeResultsRadiusKm(results: LocatedResult[]): number {

@@ -2,10 +2,10 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listNearbyFinds } from '@/domain/field/nearbyFinds';
+import { getOutlineRings } from '@/domain/forests/outline';
 import { computeEnclosingCircle } from '@/domain/geo/bounds';
-import { getOutlineRings } from '@/domain/planning/resultsMap';
-import { useForestLabel } from '@/hooks/search/useForestLabel';
 import { useJournalEntries } from '@/hooks/journalSync/useJournalEntries';
+import { useForestLabel } from '@/hooks/search/useForestLabel';
 import { useKnownForests } from '@/hooks/search/useKnownForests';
 import { savedForestStore } from '@/stores/savedForestStore';
 

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import moment from 'moment';
 
 import { listSlotPhotos } from '@/domain/identify/photoSlots';
-import type { IdentifyResponse } from '@/domain/identify/types';
 import type { PhotoFiles } from '@/domain/media/photoFiles';
 import type { IdentifyDraft } from '@/stores/identifyDraftStore';
 
@@ -33,21 +31,4 @@ export async function readPhotoFile(photoFiles: PhotoFiles, fileKey: string): Pr
   const bytes = await photoFiles.readBytes(fileKey);
   if (!bytes) throw new Error('No photo file exists at fileKey');
   return bytes;
-}
-
-/** Without a candidate, the form opens as an unidentified find. */
-export function openJournalForm(specimen: Specimen, response?: IdentifyResponse): void {
-  const { source, entryId, fileKeys, foundAt } = specimen;
-  const candidate = response?.candidates[0];
-  const entryParams =
-    source === 'entry'
-      ? { id: entryId }
-      : { id: 'new', newEntryId: entryId, photoKeys: fileKeys.join(','), foundAt };
-  const speciesParams = candidate
-    ? { speciesId: candidate.speciesId ?? undefined, speciesText: candidate.name }
-    : { unidentified: 'true' };
-  router.push({
-    pathname: '/entry/[id]',
-    params: { ...entryParams, ...speciesParams, identificationId: response?.identificationId },
-  });
 }

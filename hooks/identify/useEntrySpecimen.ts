@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import moment from 'moment';
 
 import { MAX_IDENTIFY_PHOTOS } from '@/domain/identify/types';
+import { getEntryTime } from '@/domain/journal/entryTime';
 import type { JournalEntry } from '@/domain/journal/types';
 import { getAccountFileKey } from '@/domain/media/photoFiles';
 import { useLoadPhotoUri } from '@/hooks/journalSync/useLoadPhotoUri';
@@ -22,7 +22,7 @@ export function useEntrySpecimen(entry: JournalEntry) {
     source: 'entry',
     entryId: entry.id,
     fileKeys: photoPaths.map((path) => getAccountFileKey(entry.userId, path)),
-    foundAt: moment(entry.foundAt).utcOffset(entry.utcOffsetMinutes).format(),
+    foundAt: getEntryTime(entry).format(),
   };
   return { specimen, download };
 }

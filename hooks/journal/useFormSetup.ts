@@ -5,17 +5,16 @@ import { useServices } from '@/context/ServicesContext';
 import { createFormSetup, type FormSetup } from '@/domain/journalForm/formSetup';
 import type { EntryPrefill } from '@/domain/journalForm/prefill';
 import { useJournalEntries } from '@/hooks/journalSync/useJournalEntries';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useEntryDraftStore } from '@/stores/entryDraftStore';
-
-import { useEntrySpecies } from './useEntrySpecies';
 
 /** `setup` never changes once it exists, so that a sync cannot reset or close an open form. */
 export function useFormSetup(userId: string, routeId: string, prefill: EntryPrefill) {
   const { clock } = useServices();
   const journal = useJournalEntries();
   const drafts = useEntryDraftStore();
-  const species = useEntrySpecies(prefill.speciesId);
+  const species = useSpecies(prefill.speciesId);
   const getSpeciesText = useSpeciesText();
   const [setup, setSetup] = useState<FormSetup | null>(null);
   const isLoading = journal.status !== 'ready' || drafts.status === 'loading';

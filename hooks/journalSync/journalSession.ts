@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import type { AppServices } from '@/context/services';
 import { isConnectionMetered } from '@/device/meteredConnection';
-import { createTaskQueue } from '@/domain/journal/taskQueue';
+import { createTaskQueue } from '@/domain/taskQueue';
 import { getFirebase } from '@/firebase/client';
 import { getSignedInUserId } from '@/firebase/currentUser';
 import { createJournalServer } from '@/firebase/journal';

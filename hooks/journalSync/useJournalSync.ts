@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { useTemporaryFileCleanup } from '@/hooks/account/useTemporaryFileCleanup';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -16,7 +15,6 @@ export function useJournalSync(): void {
   const userId = useSessionStore((session) => session.user?.uid);
   const isRestoring = useSessionStore((session) => session.isRestoring);
   const journal = useJournalState((state) => state.journal);
-  useTemporaryFileCleanup();
 
   useEffect(() => {
     if (!userId) return;

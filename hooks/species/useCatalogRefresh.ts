@@ -6,8 +6,6 @@ import { getSpecies } from '@/firebase/species';
 import { downloadCatalog, isBackoffActive, restoreCatalog } from '@/stores/catalogDownload';
 import { queryClient } from '@/stores/queryCache';
 
-import { useOfflinePhotoSync } from './useOfflinePhotoSync';
-
 const DOWNLOAD_QUERY_KEY = ['catalog', 'download'];
 
 export function requestCatalogRefresh(): void {
@@ -33,5 +31,4 @@ export function useCatalogRefresh(): void {
     staleTime: 0,
     notifyOnChangeProps: [],
   });
-  useOfflinePhotoSync();
 }

@@ -6,7 +6,7 @@ import { getPhotoId } from '@/domain/species/photoUrl';
 import { syncOfflinePhotos } from '@/domain/species/syncOfflinePhotos';
 import { downloadSpeciesPhoto } from '@/firebase/species';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOfflinePhotoProgress, useOfflinePhotoSettings } from '@/stores/catalogPhotosStore';
+import { useOfflinePhotoProgress, useOfflinePhotoSettings } from '@/stores/offlinePhotoStore';
 
 import { useCatalog } from './useCatalog';
 

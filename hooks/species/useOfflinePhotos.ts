@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { getPhotoId } from '@/domain/species/photoUrl';
 import { OFFLINE_PHOTO_DIRECTORY } from '@/domain/species/syncOfflinePhotos';
-import { useOfflinePhotoProgress, useOfflinePhotoSettings } from '@/stores/catalogPhotosStore';
+import { useOfflinePhotoProgress, useOfflinePhotoSettings } from '@/stores/offlinePhotoStore';
 
 import { useCatalog } from './useCatalog';
 

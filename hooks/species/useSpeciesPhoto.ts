@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { getPhotoId, getSizedImageUrl, type PhotoSize } from '@/domain/species/photoUrl';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOfflinePhotoProgress } from '@/stores/catalogPhotosStore';
+import { useOfflinePhotoProgress } from '@/stores/offlinePhotoStore';
 
 /**
  * Tracks the loading of a photo, from its offline copy if there is one. `imageProps` is null when

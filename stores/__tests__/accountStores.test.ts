@@ -5,13 +5,13 @@ import { createCarMark, createSavedForest } from '@/test/support/savedForestFact
 
 import { removeAccountRows } from '../accountDeletion';
 import { carMarkStore, setCarMark } from '../carMarkStore';
+import { hasGuestLocations, migrateGuestData } from '../guestData';
 import {
   removeSavedForest,
   savedForestStore,
   saveForest,
   updateSavedWeather,
 } from '../savedForestStore';
-import { adoptGuestPlaces, hasGuestPlaces } from '../savedGuestData';
 import { useSessionStore } from '../sessionStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -92,8 +92,8 @@ describe('a corrupt row', () => {
     await saveForest(createSavedForest());
     await AsyncStorage.setItem('account/guest/carMark', '{');
     await switchAccount('anna');
-    expect(await hasGuestPlaces()).toBe(true);
-    await adoptGuestPlaces();
+    expect(await hasGuestLocations()).toBe(true);
+    await migrateGuestData();
     expect(getData(savedForestStore)).toHaveLength(1);
   });
 });
@@ -117,7 +117,7 @@ describe('accounts', () => {
     await switchAccount(null);
     await saveForest(createSavedForest({ id: 'guest' }));
     await switchAccount('anna');
-    await adoptGuestPlaces();
+    await migrateGuestData();
     expect(getData(savedForestStore).map(({ forest }) => forest.id)).toEqual(['own', 'guest']);
   });
 

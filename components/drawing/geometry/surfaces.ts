@@ -50,7 +50,7 @@ export function scatterPoints(surface: Surface, spacing: number, random: Random)
   }).flat();
 }
 
-export interface DiscOptions {
+interface DiscOptions {
   center: Point;
   radiusX: number;
   radiusY: number;

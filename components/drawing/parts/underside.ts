@@ -39,7 +39,7 @@ export const drawPores: TextureRenderer = (surface, color, random) => ({
   opacity: 0.7,
 });
 
-export interface UndersideOptions {
+interface UndersideOptions {
   /** The front margin of the cap, from left to right. */
   getMarginPoint: (u: number) => Point;
   /** The line at which the underside meets the stem, from left to right. */

@@ -35,7 +35,7 @@ function SavedPhoto({ path, label, contentFit }: PhotoProps & { path: string }) 
   return (
     <Column fill style={styles.placeholder}>
       {isLoading ? (
-        <ActivityIndicator aria-label={t('common:loading')} />
+        <ActivityIndicator accessibilityLabel={t('common:loading')} />
       ) : (
         <AppText variant="caption" centered>
           {t('photos.notDownloaded')}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MapCard } from '@/components/map/MapCard';
 import { AppText, Banner, Column, IconButton, Row } from '@/components/ui';
 import { radii } from '@/constants/theme';
-import { decodeOutline } from '@/domain/forests/outline';
+import { getOutlineRings } from '@/domain/forests/outline';
 import type { ForestArea } from '@/domain/forests/types';
 import { isRecentFind } from '@/domain/journalForm/formSetup';
 import type { FormLocation } from '@/domain/journalForm/formValues';
@@ -40,7 +40,7 @@ export function LocationPreview({
         accessibilityLabel={t('location.mapLabel')}
         polygons={forests.map(({ id, outline }) => ({
           id,
-          rings: decodeOutline(outline),
+          rings: getOutlineRings(outline),
           color: colors.band.favourable,
         }))}
         markers={[

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,8 +8,9 @@ import { searchSpecies } from '@/domain/species/searchSpecies';
 import { sortByCommonName } from '@/domain/species/text';
 import type { Species } from '@/domain/species/types';
 import { useEntryField } from '@/hooks/journal/useEntryField';
-import { useEntrySpecies } from '@/hooks/journal/useEntrySpecies';
+import { openSpeciesDetail } from '@/hooks/species/openSpeciesDetail';
 import { useCatalog } from '@/hooks/species/useCatalog';
+import { useSpecies } from '@/hooks/species/useSpecies';
 import { useSpeciesText } from '@/hooks/species/useSpeciesText';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -30,7 +30,7 @@ export function SpeciesField() {
     () => sortByCommonName(catalog.species, i18n.language),
     [catalog.species, i18n.language],
   );
-  const selectedSpecies = useEntrySpecies(value.id);
+  const selectedSpecies = useSpecies(value.id);
   const isBlank = value.text.trim() === '';
   const suggestions =
     isBlank || selectedSpecies
@@ -73,9 +73,7 @@ export function SpeciesField() {
           <Chip
             icon="information-circle-outline"
             label={selectedSpecies.latinName}
-            onPress={() =>
-              router.push({ pathname: '/species/[id]', params: { id: selectedSpecies.id } })
-            }
+            onPress={() => openSpeciesDetail(selectedSpecies.id)}
           />
         )}
         {suggestions.map(({ species }) => (

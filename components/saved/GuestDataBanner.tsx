@@ -5,32 +5,32 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, FieldError } from '@/components/ui';
 import { useStorageAction } from '@/hooks/saved/useStorageAction';
 import { useAccountId } from '@/hooks/useAccountId';
-import { adoptGuestPlaces, hasGuestPlaces } from '@/stores/savedGuestData';
+import { hasGuestLocations, migrateGuestData } from '@/stores/guestData';
 import { useSessionStore } from '@/stores/sessionStore';
 
 /** Signing in takes nothing over unasked, because the guest may have been someone else. */
-export function GuestPlacesBanner() {
+export function GuestDataBanner() {
   const { t } = useTranslation('saved');
   const isSignedIn = useSessionStore((session) => session.status === 'signedIn');
   const isFocused = useIsFocused();
   const { runAction, errorMessage } = useStorageAction();
-  const { data: hasPlaces, refetch } = useQuery({
-    queryKey: [useAccountId(), 'hasGuestPlaces'],
-    queryFn: hasGuestPlaces,
+  const { data: hasLocations, refetch } = useQuery({
+    queryKey: [useAccountId(), 'hasGuestLocations'],
+    queryFn: hasGuestLocations,
     enabled: isSignedIn && isFocused,
     networkMode: 'always',
     staleTime: 0,
     gcTime: 0,
   });
 
-  if (!hasPlaces) return null;
+  if (!hasLocations) return null;
   return (
-    <Banner icon="bookmark" title={t('guestPlaces.title')} message={t('guestPlaces.message')}>
+    <Banner icon="bookmark" title={t('guestData.title')} message={t('guestData.message')}>
       {errorMessage && <FieldError message={errorMessage} />}
       <Button
         variant="secondary"
-        label={t('guestPlaces.action')}
-        onPress={() => runAction(adoptGuestPlaces, { onSuccess: () => refetch() })}
+        label={t('guestData.action')}
+        onPress={() => runAction(migrateGuestData, { onSuccess: () => refetch() })}
       />
     </Banner>
   );
