@@ -20,7 +20,9 @@ export function useLastSearch(): LastSearch {
 
 export function updateLastSearch(changes: Partial<LastSearch>): void {
   const applyChanges = (lastSearch: LastSearch) => ({ ...lastSearch, ...changes });
+  const { data } = store.useStore.getState();
+  if (JSON.stringify(applyChanges(data)) === JSON.stringify(data)) return;
   // These are form values, so they apply at once and even when storage is full.
-  store.useStore.setState(({ data }) => ({ data: applyChanges(data) }));
+  store.useStore.setState({ data: applyChanges(data) });
   store.updateData(applyChanges).catch(() => undefined);
 }

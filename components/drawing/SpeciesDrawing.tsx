@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, Path } from 'react-native-svg';
 
 import type { DrawingTraits } from '@/domain/species/drawingTraits';
+import { useIsPastFirstRender } from '@/hooks/useIsPastFirstRender';
 
 import { buildScene } from './buildScene';
 import { GradientDefinition } from './GradientDefinition';
@@ -43,7 +44,7 @@ export const SpeciesDrawing = memo(function SpeciesDrawing({
   height,
 }: SpeciesDrawingProps) {
   // A scene has dozens of SVG nodes, so it renders after the first frame of its screen.
-  const isSceneVisible = useDeferredValue(true, false);
+  const isSceneVisible = useIsPastFirstRender();
   return (
     <Svg width={width} height={height} viewBox={VIEW_BOX} style={styles.paper} aria-hidden>
       {isSceneVisible && <Scene traits={traits} />}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { CachedSearch } from '@/stores/cachedSearchStore';
 
-export function RecentSearches() {
+export const RecentSearches = memo(function RecentSearches() {
   const { t } = useTranslation('search');
   const searches = useRecentSearches();
   if (searches.length === 0) return null;
@@ -26,7 +27,7 @@ export function RecentSearches() {
       ))}
     </Column>
   );
-}
+});
 
 function RecentSearchRow({ search: { request, response } }: { search: CachedSearch }) {
   const { t } = useTranslation('search');

@@ -44,7 +44,7 @@ export function SearchCard({ form }: { form: SearchForm }) {
           label={form.isLocating ? t('home.locating') : t('home.findForests')}
           loading={form.isLocating}
           disabled={!isOnline}
-          onPress={() => form.searchFromCurrentLocation()}
+          onPress={() => form.searchFromCurrentLocation(form.species.id)}
         />
         <Button
           variant="link"

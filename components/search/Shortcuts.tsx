@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,7 @@ const SHORTCUTS = [
   { key: 'weather', href: '/weather', icon: 'rainy' },
 ] as const;
 
-export function Shortcuts() {
+export const Shortcuts = memo(function Shortcuts() {
   const { t } = useTranslation('shell');
   return (
     <Row wrap gap="xs">
@@ -26,7 +27,7 @@ export function Shortcuts() {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, paddingHorizontal: spacing.xs },

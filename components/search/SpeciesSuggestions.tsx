@@ -1,16 +1,28 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SpeciesCard } from '@/components/species/SpeciesCard';
 import { AppText, Column } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import type { Coordinates } from '@/domain/geo/coordinates';
 import type { SpeciesSuggestion } from '@/domain/planning/speciesOrder';
-import type { SearchForm } from '@/hooks/search/useSearchForm';
+import type { Species } from '@/domain/species/types';
 import { useSpeciesSuggestions } from '@/hooks/search/useSpeciesSuggestions';
 
-export function SpeciesSuggestions({ form }: { form: SearchForm }) {
+interface SpeciesSuggestionsProps {
+  options: Species[];
+  origin: Coordinates | null;
+  onSelect: (speciesId: string) => void;
+}
+
+export const SpeciesSuggestions = memo(function SpeciesSuggestions({
+  options,
+  origin,
+  onSelect,
+}: SpeciesSuggestionsProps) {
   const { t } = useTranslation(['search', 'common']);
-  const suggestions = useSpeciesSuggestions(form.options, form.lastOrigin);
+  const suggestions = useSpeciesSuggestions(options, origin);
   if (suggestions.length === 0) return null;
   const isRanked = suggestions[0].score !== null;
 
@@ -22,11 +34,6 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
       total: score.total,
     });
     return [summary, ...factorLabels].join(' · ');
-  }
-
-  function searchForSpecies(speciesId: string): void {
-    if (form.lastOrigin) form.searchFromOrigin(form.lastOrigin, speciesId);
-    else void form.searchFromCurrentLocation(speciesId);
   }
 
   return (
@@ -49,14 +56,14 @@ export function SpeciesSuggestions({ form }: { form: SearchForm }) {
             hideTags
             species={item.species}
             caption={getCaption(item)}
-            onPress={() => searchForSpecies(item.species.id)}
+            onPress={() => onSelect(item.species.id)}
             style={styles.card}
           />
         )}
       />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.sm },

@@ -21,14 +21,20 @@ export function WhereToGoScreen() {
       <CarShortcut />
       <OfflineBanner message={t('home.offline')} />
       <SearchCard form={form} />
-      {isOnline && <SpeciesSuggestions form={form} />}
+      {isOnline && (
+        <SpeciesSuggestions
+          options={form.options}
+          origin={form.lastOrigin}
+          onSelect={form.searchFromLastOrigin}
+        />
+      )}
       <RecentSearches />
       <PinPickerSheet
         visible={form.pinPicker !== null}
         initialPin={form.lastOrigin}
         locationFailure={form.pinPicker?.locationFailure}
         confirmLabel={t('home.searchFromPin')}
-        onConfirm={(pin) => form.searchFromOrigin(pin)}
+        onConfirm={(pin) => form.searchFromOrigin(form.species.id, pin)}
         onClose={form.closePinPicker}
       />
     </Screen>

@@ -62,6 +62,7 @@ export function EncyclopediaScreen() {
         columnWrapperStyle={styles.gridRow}
         initialNumToRender={3}
         maxToRenderPerBatch={2}
+        windowSize={3}
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <EmptyState icon="search" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>

@@ -56,7 +56,7 @@ export function ListScreen<Item>({
     <ScreenFrame footer={footer}>
       <FlatList
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={8}
+        initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={[styles.column, styles.content, styles.listContent]}
         ItemSeparatorComponent={RowSeparator}

@@ -41,28 +41,43 @@ export function useSearchForm() {
     }, [params.speciesId]),
   );
 
-  function searchFromOrigin(origin: Coordinates, speciesId = species.id): void {
-    const request = { speciesId, origin, radiusKm };
-    // No two position fixes are equal, and a new cache key would have no result to fall back on.
-    const cachedRequest = findSimilarCachedRequest(accountId, request);
-    setPinPicker(null);
-    updateLastSearch({ speciesId, origin });
-    router.navigate({
-      pathname: '/results',
-      params: encodeSearchParams(cachedRequest ?? request),
-    });
-  }
+  const searchFromOrigin = useCallback(
+    (speciesId: string, origin: Coordinates) => {
+      const request = { speciesId, origin, radiusKm };
+      // No two position fixes are equal, and a new cache key would have no result to fall back on.
+      const cachedRequest = findSimilarCachedRequest(accountId, request);
+      setPinPicker(null);
+      updateLastSearch({ speciesId, origin });
+      router.navigate({
+        pathname: '/results',
+        params: encodeSearchParams(cachedRequest ?? request),
+      });
+    },
+    [accountId, radiusKm],
+  );
 
-  async function searchFromCurrentLocation(speciesId = species.id): Promise<void> {
-    const requestId = ++requestIdRef.current;
-    updateLastSearch({ speciesId });
-    setIsLocating(true);
-    const result = await requestCurrentLocation('approximate');
-    if (requestId !== requestIdRef.current) return;
-    setIsLocating(false);
-    if (result.status === 'success') searchFromOrigin(result.coordinates, speciesId);
-    else setPinPicker({ locationFailure: result.status });
-  }
+  const searchFromCurrentLocation = useCallback(
+    async (speciesId: string) => {
+      const requestId = ++requestIdRef.current;
+      updateLastSearch({ speciesId });
+      setIsLocating(true);
+      const result = await requestCurrentLocation('approximate');
+      if (requestId !== requestIdRef.current) return;
+      setIsLocating(false);
+      if (result.status === 'success') searchFromOrigin(speciesId, result.coordinates);
+      else setPinPicker({ locationFailure: result.status });
+    },
+    [searchFromOrigin],
+  );
+
+  const lastOrigin = lastSearch.origin;
+  const searchFromLastOrigin = useCallback(
+    (speciesId: string) => {
+      if (lastOrigin) searchFromOrigin(speciesId, lastOrigin);
+      else void searchFromCurrentLocation(speciesId);
+    },
+    [lastOrigin, searchFromOrigin, searchFromCurrentLocation],
+  );
 
   function openPinPicker(): void {
     cancelLocationRequest();
@@ -73,12 +88,13 @@ export function useSearchForm() {
     species,
     options,
     radiusKm,
-    lastOrigin: lastSearch.origin,
+    lastOrigin,
     isLocating,
     pinPicker,
     openPinPicker,
     closePinPicker: () => setPinPicker(null),
     searchFromOrigin,
     searchFromCurrentLocation,
+    searchFromLastOrigin,
   };
 }
