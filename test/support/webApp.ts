@@ -18,7 +18,7 @@ export function exportWebApp() {
 /** Resolves to a function that stops the server. */
 export function serveWebApp() {
   return listenOnLoopback(
-    createServer(sirv('dev/dist', { single: true, dotfiles: true, ignores: false })),
+    createServer(sirv('dev/dist', { single: true, etag: true })),
     DEV_PORTS.app,
   );
 }
