@@ -29,6 +29,7 @@ export function GoogleMapMarker({ marker, onPress }: GoogleMapMarkerProps) {
       accessibilityLabel={marker.accessibilityLabel}
       pinColor={hasCustomView ? undefined : marker.color}
       anchor={hasCustomView ? CENTER_ANCHOR : undefined}
+      zIndex={marker.kind === 'origin' ? 1 : 0}
       tracksViewChanges={tracksViewChanges}
       onPress={() => onPress?.(marker.id)}
     >

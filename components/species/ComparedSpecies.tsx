@@ -22,7 +22,7 @@ export function ComparedSpecies({ species }: { species: Species }) {
         <AppText
           variant="heading"
           color={colors.primary}
-          android_hyphenationFrequency="normal"
+
           style={styles.name}
         >
           {getText(species).commonName}

@@ -33,7 +33,7 @@ export function ComparisonTable({ title, speciesNames, rows }: ComparisonTablePr
                 <AppText variant="label" color={colors.textSecondary}>
                   {speciesNames[index]}
                 </AppText>
-                <AppText variant="label" android_hyphenationFrequency="normal" style={styles.value}>
+                <AppText variant="label" style={styles.value}>
                   {value}
                 </AppText>
               </Column>

@@ -34,7 +34,7 @@ export function SpeciesCard({ species, onPress, caption, hideTags, style }: Spec
     >
       <SpeciesPicture species={species} drawingInset={DRAWING_INSET} style={styles.picture}>
         <LinearGradient colors={colors.imageGradient} locations={[0, 0.35, 1]} style={styles.names}>
-          <AppText variant="label" color={colors.onImage} android_hyphenationFrequency="normal">
+          <AppText variant="label" color={colors.onImage}>
             {getText(species).commonName}
           </AppText>
           <LatinName species={species} variant="caption" color={colors.onImage} numberOfLines={1} />

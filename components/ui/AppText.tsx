@@ -35,6 +35,8 @@ export function AppText({
       role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
       // Large type at the largest system scale would not fit one word on a line.
       maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      // German compounds can be wider than a column.
+      android_hyphenationFrequency="normal"
       {...textProps}
       style={[
         styles.text,

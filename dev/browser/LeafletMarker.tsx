@@ -21,6 +21,7 @@ export function LeafletMarker({ map, marker, centerLon, onPress }: LeafletMarker
   const [element] = useState(() => document.createElement('div'));
   const [lat, lon] = convertToLatLng(marker.coordinates, centerLon);
   const isPin = marker.kind === 'pin';
+  const zIndexOffset = marker.kind === 'origin' ? 1000 : 0;
   const handleClick = useEffectEvent(() => onPress?.(marker.id));
 
   useEffect(() => {
@@ -30,11 +31,11 @@ export function LeafletMarker({ map, marker, centerLon, onPress }: LeafletMarker
       iconSize: [ICON_SIZE_PX, ICON_SIZE_PX],
       iconAnchor: [ICON_SIZE_PX / 2, isPin ? ICON_SIZE_PX : ICON_SIZE_PX / 2],
     });
-    const layer = Leaflet.marker([lat, lon], { icon })
+    const layer = Leaflet.marker([lat, lon], { icon, zIndexOffset })
       .on('click', () => handleClick())
       .addTo(map);
     return () => void layer.remove();
-  }, [map, element, lat, lon, isPin]);
+  }, [map, element, lat, lon, isPin, zIndexOffset]);
 
   return createPortal(
     <div
