@@ -9,6 +9,7 @@ import { LeafletMapView } from './LeafletMapView';
 
 export function createPlatformServices(): PlatformServices {
   disablePositionCache();
+  forwardConnectivityEvents();
   return {
     photoFiles: createBrowserPhotoFiles(),
     MapView: LeafletMapView,
@@ -29,4 +30,12 @@ function disablePositionCache(): void {
   const getPosition = geolocation.getCurrentPosition.bind(geolocation);
   geolocation.getCurrentPosition = (onSuccess, onError, options) =>
     getPosition(onSuccess, onError, { ...options, maximumAge: 0 });
+}
+
+/** NetInfo listens only to `navigator.connection`, which Chromium does not always notify. */
+function forwardConnectivityEvents(): void {
+  const { connection } = navigator as { connection?: EventTarget };
+  for (const eventName of ['online', 'offline']) {
+    addEventListener(eventName, () => connection?.dispatchEvent(new Event('change')));
+  }
 }
