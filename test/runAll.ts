@@ -17,13 +17,13 @@ async function runAllTests() {
   findChromium();
   await assertPortsFree(Object.values(DEV_PORTS));
 
-  await Promise.all([runProcess('npm', ['run', 'lint']), runProcess('npm', ['run', 'typecheck'])]);
+  // Each of these uses about one core.
+  await Promise.all(['lint', 'typecheck', 'test:release'].map((script) => runProcess('npm', ['run', script])));
   await runJest('unit', 'ios', 'android');
   await runWithTestStack(async () => {
     await runJest('emulator');
     await runProcess('playwright', ['test']);
   });
-  await runProcess('npm', ['run', 'test:release']);
 }
 
 runCommand(new Command('test').action(runAllTests));

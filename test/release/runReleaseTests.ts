@@ -47,8 +47,7 @@ async function seedForests(): Promise<void> {
 }
 
 function runJest(jestArguments: string[]): Promise<void> {
-  // The rendered app and the Firebase SDK leave timers running, so Jest would not exit by itself.
-  return runProcess('jest', [...jestArguments, '--forceExit', '--selectProjects', 'release'], {
+  return runProcess('jest', [...jestArguments, '--selectProjects', 'release'], {
     GCLOUD_PROJECT: DEV_PROJECT_ID,
     // Keeps Node's fetch under jest-expo; expo/fetch needs its native module.
     EXPO_PUBLIC_USE_RN_FETCH: '1',
