@@ -18,7 +18,9 @@ async function runAllTests() {
   await assertPortsFree(Object.values(DEV_PORTS));
 
   // Each of these uses about one core.
-  await Promise.all(['lint', 'typecheck', 'test:release'].map((script) => runProcess('npm', ['run', script])));
+  await Promise.all(
+    ['lint', 'typecheck', 'test:release'].map((script) => runProcess('npm', ['run', script])),
+  );
   await runJest('unit', 'ios', 'android');
   await runWithTestStack(async () => {
     await runJest('emulator');

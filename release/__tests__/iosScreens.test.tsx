@@ -18,7 +18,10 @@ import { createPlatformServices } from '../phoneServices';
 
 const mockUser = { uid: 'user', email: 'user@example.com' };
 
-jest.mock('@/device/crashReports', () => ({ reportFailedCall: jest.fn(), reportUnhandledError: jest.fn() }));
+jest.mock('@/device/crashReports', () => ({
+  reportFailedCall: jest.fn(),
+  reportUnhandledError: jest.fn(),
+}));
 jest.mock('@/device/connectivity', () => ({
   subscribeToConnectivity: (listener) => {
     listener(false);
@@ -31,7 +34,6 @@ jest.mock('@/firebase/auth', () => ({
     return () => {};
   },
 }));
-
 
 const SEARCH_REQUEST = { speciesId: 'boletus-edulis', origin: FOREST_CENTER, radiusKm: 5 };
 const SEARCH_QUERY = `speciesId=boletus-edulis&lat=${FOREST_CENTER.lat}&lon=${FOREST_CENTER.lon}&radiusKm=5`;
